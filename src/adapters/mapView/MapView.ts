@@ -1,0 +1,34 @@
+import type { ComponentType } from 'react';
+
+import type { Position } from '@/domain/distance';
+import type { Place, PlaceCategory } from '@/domain/place';
+
+export interface MapCamera {
+  center: Position;
+  /** Web Mercator zoom level with 512-point tiles. When omitted, the current level is kept. */
+  zoom?: number;
+}
+
+export interface MapPinProps {
+  category: PlaceCategory;
+  isSelected?: boolean;
+}
+
+export interface MapViewProps {
+  /** The map moves whenever this is a new object; in between, gestures move it freely. */
+  camera: MapCamera;
+  /** Heights covered by other views. The camera centers in the rest of the map. */
+  insets: { top: number; bottom: number };
+  places: readonly Place[];
+  selectedPlace: Place | null;
+  userPosition: Position | null;
+  Pin: ComponentType<MapPinProps>;
+  /** Called with null for a tap beside every pin. */
+  onSelectPlace: (place: Place | null) => void;
+  /** Called with the new center after a gesture, never after a change of `camera`. */
+  onPan: (center: Position) => void;
+  /** Called when the map cannot be drawn (no token or no tiles), and again once it can. */
+  onAvailabilityChange: (isAvailable: boolean) => void;
+}
+
+export type MapView = ComponentType<MapViewProps>;
