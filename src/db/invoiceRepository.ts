@@ -1,0 +1,128 @@
+import { and, count, desc, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+
+import { splitIntoBatches } from '@/db/batches';
+import { INVOICE_OUTCOME_JOIN } from '@/db/cloudPrizeOutcomeRepository';
+import type { Executor } from '@/db/database';
+import { cloudPrizeOutcomes } from '@/db/schema/cloudPrizeOutcomes';
+import { invoices } from '@/db/schema/invoices';
+import type { Invoice, InvoiceKey } from '@/domain/invoice';
+import type { CloudPrizeOutcome } from '@/domain/invoiceResult';
+import { SUFFIX_LENGTH } from '@/domain/prize';
+
+export interface InvoiceWithOutcome {
+  invoice: Invoice;
+  cloudOutcome: CloudPrizeOutcome | null;
+}
+
+export interface InvoiceTotals {
+  invoiceCount: number;
+  /** Sum of `totalTwd`, excluding voided invoices. */
+  spentTwd: number;
+  /** Eligible cloud invoices without an outcome of the current cloud-prize version. */
+  cloudUncheckedCount: number;
+}
+
+async function selectWithOutcomes(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<InvoiceWithOutcome[]> {
+  return executor
+    .select({ invoice: invoices, cloudOutcome: cloudPrizeOutcomes })
+    .from(invoices)
+    .leftJoin(cloudPrizeOutcomes, INVOICE_OUTCOME_JOIN)
+    .where(condition)
+    .orderBy(sql`${invoices.date} desc nulls first`, sql`${invoices}.rowid desc`);
+}
+
+export async function findInvoiceById(
+  executor: Executor,
+  id: string,
+): Promise<InvoiceWithOutcome | undefined> {
+  const [row] = await selectWithOutcomes(executor, eq(invoices.id, id));
+  return row;
+}
+
+export async function findInvoiceByKey(
+  executor: Executor,
+  { periodId, number }: InvoiceKey,
+): Promise<InvoiceWithOutcome | undefined> {
+  const condition = and(eq(invoices.periodId, periodId), eq(invoices.number, number));
+  const [row] = await selectWithOutcomes(executor, condition);
+  return row;
+}
+
+/** Returns undated invoices first, then the others in descending order of `date`. */
+export function listInvoicesOfPeriod(
+  executor: Executor,
+  periodId: string,
+): Promise<InvoiceWithOutcome[]> {
+  return selectWithOutcomes(executor, eq(invoices.periodId, periodId));
+}
+
+/** Returns a period's invoices that end with one of `suffixes` or have a cloud-prize amount. */
+export function listWinCandidates(
+  executor: Executor,
+  periodId: string,
+  suffixes: string[],
+): Promise<InvoiceWithOutcome[]> {
+  const hasSuffix = inArray(sql`substr(${invoices.number}, ${-SUFFIX_LENGTH})`, suffixes);
+  return selectWithOutcomes(
+    executor,
+    and(eq(invoices.periodId, periodId), or(hasSuffix, isNotNull(cloudPrizeOutcomes.amountTwd))),
+  );
+}
+
+export async function readInvoiceTotals(
+  executor: Executor,
+  periodId: string,
+  cloudPrizeVersion: string | null,
+): Promise<InvoiceTotals> {
+  const isNotVoided = sql`${invoices.ineligibleReason} is not 'voided'`;
+  const isCloudUnchecked = sql`${invoices.isCloudInvoice} and ${invoices.isPrizeEligible}
+    and (${cloudPrizeOutcomes.version} = ${cloudPrizeVersion}) is not true`;
+  const [totals] = await executor
+    .select({
+      invoiceCount: count(),
+      spentTwd: sql<number>`total(${invoices.totalTwd}) filter (where ${isNotVoided})`,
+      cloudUncheckedCount: sql<number>`count(*) filter (where ${isCloudUnchecked})`,
+    })
+    .from(invoices)
+    .leftJoin(cloudPrizeOutcomes, INVOICE_OUTCOME_JOIN)
+    .where(eq(invoices.periodId, periodId));
+  return totals ?? { invoiceCount: 0, spentTwd: 0, cloudUncheckedCount: 0 };
+}
+
+/** Returns the periods that have invoices, the latest first. */
+export async function listInvoicePeriodIds(executor: Executor): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ periodId: invoices.periodId })
+    .from(invoices)
+    .orderBy(desc(invoices.periodId));
+  return rows.map((row) => row.periodId);
+}
+
+export async function listInvoices(executor: Executor): Promise<Invoice[]> {
+  return executor.select().from(invoices);
+}
+
+export async function insertInvoiceRows(executor: Executor, rows: Invoice[]): Promise<void> {
+  for (const batch of splitIntoBatches(rows)) await executor.insert(invoices).values(batch);
+}
+
+export async function updateInvoiceRow(executor: Executor, invoice: Invoice): Promise<void> {
+  await executor.update(invoices).set(invoice).where(eq(invoices.id, invoice.id));
+}
+
+export async function deleteInvoiceRow(executor: Executor, id: string): Promise<void> {
+  await executor.delete(invoices).where(eq(invoices.id, id));
+}
+
+/** Keeps `updatedAt`, so that deleting a carrier overrides no other phone's edit in a merge. */
+export async function detachCarrier(executor: Executor, carrierId: string): Promise<void> {
+  await executor.update(invoices).set({ carrierId: null }).where(eq(invoices.carrierId, carrierId));
+}
+
+export async function replaceInvoices(executor: Executor, rows: Invoice[]): Promise<void> {
+  await executor.delete(invoices);
+  await insertInvoiceRows(executor, rows);
+}

@@ -1,0 +1,45 @@
+import type { z } from 'zod';
+
+import { invoiceSchema, type Invoice, type InvoiceDraft } from '@/domain/invoice';
+import { getPeriodId } from '@/domain/period';
+
+const invoiceInputSchema = invoiceSchema.pick({
+  number: true,
+  periodId: true,
+  date: true,
+  store: true,
+  totalTwd: true,
+  carrierId: true,
+});
+
+/** The fields that the user types. */
+export type InvoiceInput = z.infer<typeof invoiceInputSchema>;
+
+/** Of the causes of ineligibility, only `zeroTotal` depends on a field that the user can edit. */
+function getEligibility(
+  totalTwd: number | null,
+  previous: Invoice | undefined,
+): Pick<Invoice, 'isPrizeEligible' | 'ineligibleReason'> {
+  if (previous && !previous.isPrizeEligible && previous.ineligibleReason !== 'zeroTotal') {
+    return { isPrizeEligible: false, ineligibleReason: previous.ineligibleReason };
+  }
+  return totalTwd === 0
+    ? { isPrizeEligible: false, ineligibleReason: 'zeroTotal' }
+    : { isPrizeEligible: true, ineligibleReason: null };
+}
+
+/** True for an imported invoice, and for one whose carrier was deleted. */
+export function isCloudInvoiceWithoutCarrier(invoice: Invoice | undefined): boolean {
+  return invoice !== undefined && invoice.isCloudInvoice && invoice.carrierId === null;
+}
+
+/** Validates `input` and derives the other fields. A non-null `date` overrides `periodId`. */
+export function buildTypedDraft(input: InvoiceInput, previous?: Invoice): InvoiceDraft {
+  const fields = invoiceInputSchema.parse(input);
+  return {
+    ...fields,
+    ...getEligibility(fields.totalTwd, previous),
+    periodId: fields.date === null ? fields.periodId : getPeriodId(fields.date),
+    isCloudInvoice: fields.carrierId !== null || isCloudInvoiceWithoutCarrier(previous),
+  };
+}
