@@ -1,6 +1,8 @@
 from django.contrib import admin
 from django.urls import include, path
 
+handler404 = "core.errors.handle_not_found"
+
 urlpatterns = [
     path("", include("lottery.urls")),
     path("", include("deals.urls")),

@@ -4,6 +4,7 @@ from config.settings.accounts import *
 from config.settings.admin import *
 from config.settings.api import *
 from config.settings.base import *
+from config.settings.logs import *
 from config.settings.lottery import *
 from config.settings.mail import *
 from config.settings.operations import *

@@ -13,6 +13,7 @@ REST_FRAMEWORK = {
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_THROTTLE_RATES": {**ACCOUNTS_THROTTLE_RATES, **LOTTERY_THROTTLE_RATES},
+    "EXCEPTION_HANDLER": "core.errors.handle_api_exception",
     "NUM_PROXIES": env.int("PROXY_COUNT", default=1),
     "URL_FORMAT_OVERRIDE": None,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
@@ -30,5 +31,6 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+        "core.schema.add_unavailable_responses",
     ],
 }

@@ -1,0 +1,3 @@
+from core.admin.import_runs import ImportRunAdmin
+
+__all__ = ["ImportRunAdmin"]

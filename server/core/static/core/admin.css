@@ -1,0 +1,43 @@
+.translation-inputs {
+  display: grid;
+  gap: 12px 16px;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 320px), 1fr));
+  width: 100%;
+}
+
+.translation-inputs label {
+  color: var(--color-base-400);
+  display: block;
+  font-size: 12px;
+  margin-bottom: 4px;
+}
+
+.file-import {
+  display: grid;
+  gap: 16px;
+  max-width: 720px;
+}
+
+.import-outcome {
+  background: color-mix(in srgb, currentColor 15%, transparent);
+  border-radius: var(--border-radius);
+  color: #ffc53d;
+  padding: 16px;
+}
+
+.import-outcome-failed {
+  color: #ff7a85;
+}
+
+.import-outcome h3 {
+  font-weight: 600;
+  margin-bottom: 8px;
+}
+
+.import-outcome ul {
+  color: var(--color-base-100);
+  line-height: 1.6;
+  max-height: 320px;
+  overflow-wrap: anywhere;
+  overflow-y: auto;
+}
