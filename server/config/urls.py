@@ -1,5 +1,6 @@
 from django.contrib import admin
 from django.urls import include, path
+from django.views.generic import RedirectView
 
 handler404 = "core.errors.handle_not_found"
 
@@ -10,5 +11,6 @@ urlpatterns = [
     path("", include("places.urls")),
     path("", include("accounts.urls")),
     path("", include("backups.urls")),
+    path("", RedirectView.as_view(pattern_name="admin:index")),
     path("admin/", admin.site.urls),
 ]

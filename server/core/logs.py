@@ -10,6 +10,9 @@ QUERY_STRING_PATTERN = re.compile(r"\?[^\s\"']+")
 
 
 class QueryStringRedactingFormatter(logging.Formatter):
+    def __init__(self) -> None:
+        super().__init__("%(asctime)s %(levelname)s %(name)s %(message)s")
+
     def format(self, record: logging.LogRecord) -> str:
         return QUERY_STRING_PATTERN.sub("", super().format(record))
 

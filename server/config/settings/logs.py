@@ -7,12 +7,7 @@ from config.environment import env
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {
-        "redacting": {
-            "class": "core.logs.QueryStringRedactingFormatter",
-            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
-        },
-    },
+    "formatters": {"redacting": {"()": "core.logs.QueryStringRedactingFormatter"}},
     "filters": {"reportable": {"()": "core.logs.ReportableErrorFilter"}},
     "handlers": {
         "console": {"class": "logging.StreamHandler", "formatter": "redacting"},

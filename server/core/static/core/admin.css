@@ -1,3 +1,14 @@
+/* White on the accent color has a contrast of 3.1; the app's onAccent color has 6.0. */
+html .bg-primary-600.text-white,
+html .bg-primary-600 .text-white {
+  color: var(--color-base-950);
+}
+
+.sign-in-logo {
+  height: 72px;
+  margin-bottom: 20px;
+}
+
 .translation-inputs {
   display: grid;
   gap: 12px 16px;
