@@ -3,7 +3,6 @@
 from urllib.parse import urlsplit
 
 from config.environment import env
-from config.settings.accounts import ACCOUNTS_AUTHENTICATION_BACKENDS
 
 SECRET_KEY = env.str("SECRET_KEY")
 
@@ -22,7 +21,6 @@ CSRF_COOKIE_SECURE = True
 AUTHENTICATION_BACKENDS = [
     "axes.backends.AxesStandaloneBackend",
     "django.contrib.auth.backends.ModelBackend",
-    *ACCOUNTS_AUTHENTICATION_BACKENDS,
 ]
 
 AUTH_PASSWORD_VALIDATORS = [
