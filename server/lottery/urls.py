@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from lottery.views import CloudPrizeLookupView, PeriodListView
+
+urlpatterns = [
+    path("periods", PeriodListView.as_view()),
+    path("cloud-prizes/lookup", CloudPrizeLookupView.as_view()),
+]
