@@ -1,0 +1,44 @@
+import * as z from 'zod';
+
+import type { Deal } from './deal';
+import type { NewsItem } from './newsItem';
+
+export const CONTENT_TOPICS = ['deals', 'news'] as const;
+
+export type ContentTopic = (typeof CONTENT_TOPICS)[number];
+
+export type ContentItem = Deal | NewsItem;
+
+export interface ContentPage<Item extends ContentItem> {
+  /** Ordered by `publishedAt`, newest first. */
+  results: Item[];
+  /** The cursor of the following page. */
+  next: string | null;
+}
+
+export interface ContentFilter<Item extends ContentItem> {
+  category?: Item['category'];
+  search?: string;
+}
+
+export function createPageSchema<Item extends ContentItem>(
+  itemSchema: z.ZodType<Item>,
+): z.ZodType<ContentPage<Item>> {
+  return z.object({ results: z.array(itemSchema), next: z.string().nullable() });
+}
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/đ/g, 'd');
+}
+
+/** The server's rule, for cached items: every word occurs, ignoring case, width and accents. */
+export function matchesSearch(fields: string[], search: string): boolean {
+  const foldedFields = foldText(fields.join('\n'));
+  return foldText(search)
+    .split(/\s+/)
+    .every((word) => foldedFields.includes(word));
+}
