@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from deals.views import DealViewSet
+
+router = SimpleRouter(trailing_slash=False)
+router.register("deals", DealViewSet)
+
+urlpatterns = router.urls

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from news.views import NewsItemViewSet
+
+router = SimpleRouter(trailing_slash=False)
+router.register("news", NewsItemViewSet)
+
+urlpatterns = router.urls

@@ -1,0 +1,50 @@
+"""Case- and accent-insensitive substring search in the text that a reader sees."""
+
+import re
+import unicodedata
+from typing import Any
+
+from django.db import models
+from django.db.models.fields.json import KeyTextTransform
+from django.db.models.functions import Coalesce, Concat
+from django.db.models.lookups import Contains
+
+from core.languages import Language, Translations
+from core.translation_coverage import QuerySetT
+
+# Thai, Khmer and Devanagari marks lie outside this block and are kept: they distinguish words.
+LATIN_DIACRITICS_PATTERN = re.compile("[\u0300-\u036f]")
+
+
+def normalize_search_text(text: str) -> str:
+    decomposed_text = unicodedata.normalize("NFKD", text).casefold().replace("đ", "d")
+    return unicodedata.normalize("NFC", LATIN_DIACRITICS_PATTERN.sub("", decomposed_text))
+
+
+class SearchIndexField(models.JSONField):  # type: ignore[type-arg]
+    """The normalized `instance.get_searchable_text(language)` by language, set on every save.
+
+    English is always present. A language whose reader sees the same text is omitted.
+    """
+
+    def pre_save(self, model_instance: Any, add: bool) -> Translations:
+        texts = {code: model_instance.get_searchable_text(code) for code in Language.values}
+        search_index = {
+            code: normalize_search_text(text)
+            for code, text in texts.items()
+            if code == Language.ENGLISH or text != texts[Language.ENGLISH]
+        }
+        setattr(model_instance, self.attname, search_index)
+        return search_index
+
+
+def filter_by_search(queryset: QuerySetT, query: str, language: str | None = None) -> QuerySetT:
+    """Return the rows that contain every word of `query` in `language`, or in any language."""
+    texts = {code: KeyTextTransform(code, "search_index") for code in Language.values}
+    text: models.Func
+    if language in texts:
+        text = Coalesce(texts[language], texts[Language.ENGLISH])
+    else:
+        text = Concat(*texts.values())
+    words = set(normalize_search_text(query).split())
+    return queryset.filter(*(Contains(text, word) for word in words))
