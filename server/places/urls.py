@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from places.views import PlaceViewSet
+
+router = SimpleRouter(trailing_slash=False)
+router.register("places", PlaceViewSet)
+
+urlpatterns = router.urls
