@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { splitIntoBatches } from '@/db/batches';
 import type { Executor } from '@/db/database';
@@ -10,6 +10,14 @@ export const INVOICE_OUTCOME_JOIN = and(
   eq(cloudPrizeOutcomes.periodId, invoices.periodId),
   eq(cloudPrizeOutcomes.number, invoices.number),
 );
+
+function buildCloudInvoiceFilter(periodId: string): SQL | undefined {
+  return and(
+    eq(invoices.periodId, periodId),
+    eq(invoices.isCloudInvoice, true),
+    eq(invoices.isPrizeEligible, true),
+  );
+}
 
 export async function upsertCloudPrizeOutcomes(
   executor: Executor,
@@ -38,13 +46,24 @@ export async function listUncheckedCloudNumbers(
     .leftJoin(cloudPrizeOutcomes, INVOICE_OUTCOME_JOIN)
     .where(
       and(
-        eq(invoices.periodId, periodId),
-        eq(invoices.isCloudInvoice, true),
-        eq(invoices.isPrizeEligible, true),
+        buildCloudInvoiceFilter(periodId),
         or(isNull(cloudPrizeOutcomes.version), ne(cloudPrizeOutcomes.version, version)),
       ),
     );
   return rows.map((row) => row.number);
+}
+
+/** Counts a period's eligible cloud invoices. `version` is null for those without an outcome. */
+export async function countCloudInvoicesByVersion(
+  executor: Executor,
+  periodId: string,
+): Promise<{ version: string | null; invoiceCount: number }[]> {
+  return executor
+    .select({ version: cloudPrizeOutcomes.version, invoiceCount: count() })
+    .from(invoices)
+    .leftJoin(cloudPrizeOutcomes, INVOICE_OUTCOME_JOIN)
+    .where(buildCloudInvoiceFilter(periodId))
+    .groupBy(cloudPrizeOutcomes.version);
 }
 
 export async function deleteCloudPrizeOutcomes(executor: Executor): Promise<void> {

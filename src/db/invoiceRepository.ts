@@ -7,19 +7,12 @@ import { cloudPrizeOutcomes } from '@/db/schema/cloudPrizeOutcomes';
 import { invoices } from '@/db/schema/invoices';
 import type { Invoice, InvoiceKey } from '@/domain/invoice';
 import type { CloudPrizeOutcome } from '@/domain/invoiceResult';
+import type { InvoiceTotals } from '@/domain/periodSummary';
 import { SUFFIX_LENGTH } from '@/domain/prize';
 
 export interface InvoiceWithOutcome {
   invoice: Invoice;
   cloudOutcome: CloudPrizeOutcome | null;
-}
-
-export interface InvoiceTotals {
-  invoiceCount: number;
-  /** Sum of `totalTwd`, excluding voided invoices. */
-  spentTwd: number;
-  /** Eligible cloud invoices without an outcome of the current cloud-prize version. */
-  cloudUncheckedCount: number;
 }
 
 async function selectWithOutcomes(
@@ -75,21 +68,16 @@ export function listWinCandidates(
 export async function readInvoiceTotals(
   executor: Executor,
   periodId: string,
-  cloudPrizeVersion: string | null,
 ): Promise<InvoiceTotals> {
   const isNotVoided = sql`${invoices.ineligibleReason} is not 'voided'`;
-  const isCloudUnchecked = sql`${invoices.isCloudInvoice} and ${invoices.isPrizeEligible}
-    and (${cloudPrizeOutcomes.version} = ${cloudPrizeVersion}) is not true`;
   const [totals] = await executor
     .select({
       invoiceCount: count(),
       spentTwd: sql<number>`total(${invoices.totalTwd}) filter (where ${isNotVoided})`,
-      cloudUncheckedCount: sql<number>`count(*) filter (where ${isCloudUnchecked})`,
     })
     .from(invoices)
-    .leftJoin(cloudPrizeOutcomes, INVOICE_OUTCOME_JOIN)
     .where(eq(invoices.periodId, periodId));
-  return totals ?? { invoiceCount: 0, spentTwd: 0, cloudUncheckedCount: 0 };
+  return totals ?? { invoiceCount: 0, spentTwd: 0 };
 }
 
 /** Returns the periods that have invoices, the latest first. */

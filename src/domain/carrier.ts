@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { timestampSchema } from '@/domain/timestamp';
 import { normalizeTypedCode } from '@/domain/typedText';
@@ -11,8 +11,12 @@ export const carrierCodeSchema = z
   .overwrite(normalizeTypedCode)
   .regex(/^\/[0-9A-Z.+-]{7}$/);
 
-/** May be empty. */
-export const carrierLabelSchema = z.string().trim().normalize().max(MAX_CARRIER_LABEL_LENGTH);
+export const carrierLabelSchema = z
+  .string()
+  .trim()
+  .normalize()
+  .min(1)
+  .max(MAX_CARRIER_LABEL_LENGTH);
 
 export const carrierSchema = z.object({
   id: z.uuid(),

@@ -5,6 +5,8 @@ export type ClaimWindowState = 'notOpen' | 'open' | 'closed';
 export type ClaimState = ClaimWindowState | 'claimed';
 export type ClaimVenue = 'store' | 'cooperative' | 'bank';
 
+export const CLAIM_PHRASE = { text: '我要兌獎', pinyin: 'Wǒ yào duìjiǎng' };
+
 const VENUE_LIMITS: { venue: ClaimVenue; maxAmountTwd: number }[] = [
   { venue: 'store', maxAmountTwd: 1_000 },
   { venue: 'cooperative', maxAmountTwd: 40_000 },

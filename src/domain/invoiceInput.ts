@@ -1,7 +1,8 @@
-import type { z } from 'zod';
+import * as z from 'zod';
 
 import { invoiceSchema, type Invoice, type InvoiceDraft } from '@/domain/invoice';
 import { getPeriodId } from '@/domain/period';
+import { normalizeTypedCode } from '@/domain/typedText';
 
 const invoiceInputSchema = invoiceSchema.pick({
   number: true,
@@ -14,6 +15,28 @@ const invoiceInputSchema = invoiceSchema.pick({
 
 /** The fields that the user types. */
 export type InvoiceInput = z.infer<typeof invoiceInputSchema>;
+
+/** Accepts a currency sign, zero cents, and a comma or a period as the thousands separator. */
+const typedTotalSchema = z
+  .string()
+  .overwrite((text) =>
+    normalizeTypedCode(text)
+      .replace(/NT\$|\$|TWD|元/g, '')
+      .replace(/[.,]00?$/, ''),
+  )
+  .regex(/^(\d{0,10}|\d{1,3}([.,]\d{3}){1,2})$/)
+  .transform((text) => (text === '' ? null : Number(text.replace(/[.,]/g, ''))));
+
+/** Converts the form's text fields to an `InvoiceInput`. */
+export const invoiceFormSchema = invoiceInputSchema.extend({
+  store: z
+    .string()
+    .trim()
+    .transform((text) => text || null),
+  totalTwd: typedTotalSchema,
+});
+
+export type InvoiceFormValues = z.input<typeof invoiceFormSchema>;
 
 /** Of the causes of ineligibility, only `zeroTotal` depends on a field that the user can edit. */
 function getEligibility(

@@ -1,6 +1,7 @@
 import type { IneligibleReason, Invoice } from '@/domain/invoice';
 import type { WinningPeriod } from '@/domain/period';
 import { matchPrize, PRIZE_RULES, type Prize } from '@/domain/prize';
+import { getTaiwanDate } from '@/domain/taiwanTime';
 
 const CLOUD_PRIZE_DIGIT_COUNT = 8;
 
@@ -39,9 +40,17 @@ export interface Win extends InvoiceWithResult {
 }
 
 /**
- * Derives the result of `invoice`. `period` is undefined until its numbers are stored.
- * `cloudOutcome` counts only if its version equals `period.cloudPrizeVersion`.
+ * An outcome is valid for the current version of the lists. The server removes the lists after
+ * the claim window has closed, which makes the last stored outcome final.
  */
+export function isOutcomeVersionValid(version: string | null, period: WinningPeriod): boolean {
+  const areListsRemoved =
+    period.cloudPrizeVersion === null &&
+    getTaiwanDate(new Date(period.fetchedAt)) > period.claimEnd;
+  return version !== null && (version === period.cloudPrizeVersion || areListsRemoved);
+}
+
+/** Derives the result of `invoice`. `period` is undefined until its numbers are stored. */
 export function getInvoiceResult(
   invoice: Pick<Invoice, 'number' | 'isPrizeEligible' | 'ineligibleReason' | 'isCloudInvoice'>,
   period: WinningPeriod | undefined,
@@ -51,7 +60,9 @@ export function getInvoiceResult(
   if (!period) return { status: 'pending' };
 
   const isCloudChecked =
-    invoice.isCloudInvoice && cloudOutcome?.version === period.cloudPrizeVersion;
+    invoice.isCloudInvoice &&
+    cloudOutcome !== null &&
+    isOutcomeVersionValid(cloudOutcome.version, period);
   const isCloudUnchecked = invoice.isCloudInvoice && !isCloudChecked;
   const cloudAmountTwd = isCloudChecked ? (cloudOutcome.amountTwd ?? 0) : 0;
   const match = matchPrize(invoice.number, period);

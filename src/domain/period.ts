@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const ROC_YEAR_OFFSET = 1911;
+export const PERIODS_PER_YEAR = 6;
 
 const MONTHS_PER_PERIOD = 2;
 const SUNDAY = 0;
@@ -63,6 +64,12 @@ export function listRecentPeriodIds(latestPeriodId: string, periodCount: number)
   return Array.from({ length: periodCount }, (_, index) => shiftPeriodId(latestPeriodId, -index));
 }
 
+/** Returns the periods of the year up to `today` and `otherPeriodIds`, in descending order. */
+export function listSelectablePeriodIds(today: string, otherPeriodIds: string[]): string[] {
+  const recentPeriodIds = listRecentPeriodIds(getPeriodId(today), PERIODS_PER_YEAR);
+  return [...new Set([...recentPeriodIds, ...otherPeriodIds])].sort().reverse();
+}
+
 /** Computes the statutory dates. A stored `WinningPeriod` takes precedence: it covers holidays. */
 export function getPeriodSchedule(periodId: string): PeriodSchedule {
   const drawMonth = shiftPeriodId(periodId, 1);
@@ -84,7 +91,7 @@ export function getNextDrawPeriodId(isoDate: string): string {
 
 export function findPeriod(
   periods: readonly WinningPeriod[],
-  periodId: string,
+  periodId: string | undefined,
 ): WinningPeriod | undefined {
   return periods.find((period) => period.periodId === periodId);
 }

@@ -47,8 +47,13 @@ export async function createRecordServices(
   };
 }
 
-/** Refreshes the periods now and on every return to the foreground. */
+/** Refreshes the periods now, on every return to the foreground and on every reconnection. */
 export function startRecordSync(services: CoreServices & RecordServices): () => void {
-  void services.refreshPeriods();
-  return services.subscribeToForeground(() => void services.refreshPeriods());
+  const { refreshPeriods, subscribeToForeground, subscribeToReconnect } = services;
+  const unsubscribers = [
+    subscribeToForeground(refreshPeriods),
+    subscribeToReconnect(refreshPeriods),
+  ];
+  void refreshPeriods();
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

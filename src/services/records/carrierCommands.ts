@@ -4,7 +4,12 @@ import { deleteCarrierRow, listCarriers, upsertCarrier } from '@/db/carrierRepos
 import type { Executor } from '@/db/database';
 import { detachCarrier } from '@/db/invoiceRepository';
 import { supersedeTombstones, upsertTombstone } from '@/db/tombstoneRepository';
-import { carrierCodeSchema, carrierSchema, MAX_CARRIER_COUNT, type Carrier } from '@/domain/carrier';
+import {
+  carrierCodeSchema,
+  carrierSchema,
+  MAX_CARRIER_COUNT,
+  type Carrier,
+} from '@/domain/carrier';
 import { RecordRuleError } from '@/domain/recordRuleError';
 import { getNextTimestamp } from '@/domain/timestamp';
 import type { CoreServices } from '@/services/coreServices';

@@ -31,7 +31,10 @@ async function writeTypedInvoice(
     const message = `Invoice ${getInvoiceKey(draft)} is already stored`;
     throw new RecordRuleError('duplicateInvoiceNumber', message);
   }
-  return previous ? updateInvoice(executor, previous, draft) : insertInvoice(executor, draft);
+  if (!previous) return insertInvoice(executor, draft);
+  // The claimed mark belongs to the prize of the previous number.
+  const claimedAt = getInvoiceKey(draft) === getInvoiceKey(previous) ? previous.claimedAt : null;
+  return updateInvoice(executor, previous, { ...draft, claimedAt });
 }
 
 export function createInvoiceCommands(

@@ -1,3 +1,4 @@
+import { countCloudInvoicesByVersion } from '@/db/cloudPrizeOutcomeRepository';
 import type { Executor } from '@/db/database';
 import {
   findInvoiceById,
@@ -5,33 +6,28 @@ import {
   listInvoicesOfPeriod,
   listWinCandidates,
   readInvoiceTotals,
-  type InvoiceTotals,
   type InvoiceWithOutcome,
 } from '@/db/invoiceRepository';
 import { getClaimWindowState } from '@/domain/claim';
 import {
   getInvoiceResult,
+  isOutcomeVersionValid,
   isWin,
   sumPrizeAmounts,
   type InvoiceWithResult,
   type Win,
 } from '@/domain/invoiceResult';
-import { findPeriod, getPeriodSchedule, type PeriodSchedule } from '@/domain/period';
+import {
+  findPeriod,
+  getPeriodSchedule,
+  type PeriodSchedule,
+  type WinningPeriod,
+} from '@/domain/period';
+import { type PeriodSummary, selectUnclaimedWins } from '@/domain/periodSummary';
 import { listWinningSuffixes } from '@/domain/prize';
 import { getTaiwanDate } from '@/domain/taiwanTime';
 import type { CoreServices } from '@/services/coreServices';
 import type { RecordsStore } from '@/stores/recordsStore';
-
-export interface PeriodSummary extends InvoiceTotals {
-  periodId: string;
-  schedule: PeriodSchedule;
-  hasWinningNumbers: boolean;
-  /** In descending order of amount; includes claimed and expired wins. */
-  wins: Win[];
-  wonTwd: number;
-  /** Sum of the wins that are not marked claimed; 0 once the claim window has closed. */
-  unclaimedTwd: number;
-}
 
 export interface InvoiceQueries {
   getInvoice: (id: string) => Promise<InvoiceWithResult | null>;
@@ -52,6 +48,13 @@ function isClaimWindowClosed(schedule: PeriodSchedule): boolean {
   return getClaimWindowState(schedule, getTaiwanDate(new Date())) === 'closed';
 }
 
+async function countCloudUnchecked(executor: Executor, period: WinningPeriod): Promise<number> {
+  const groups = await countCloudInvoicesByVersion(executor, period.periodId);
+  return groups
+    .filter(({ version }) => !isOutcomeVersionValid(version, period))
+    .reduce((sum, { invoiceCount }) => sum + invoiceCount, 0);
+}
+
 export function createInvoiceQueries(
   { database }: Pick<CoreServices, 'database'>,
   recordsStore: RecordsStore,
@@ -64,20 +67,20 @@ export function createInvoiceQueries(
   async function readSummary(executor: Executor, periodId: string): Promise<PeriodSummary> {
     const period = findPeriod(recordsStore.getState().periods, periodId);
     const schedule = period ?? getPeriodSchedule(periodId);
-    const totals = await readInvoiceTotals(executor, periodId, period?.cloudPrizeVersion ?? null);
+    const totals = await readInvoiceTotals(executor, periodId);
     const candidates = period
       ? await listWinCandidates(executor, periodId, listWinningSuffixes(period))
       : [];
     const wins = selectWins(candidates.map(addResult));
-    const unclaimedWins = wins.filter(({ invoice }) => invoice.claimedAt === null);
     return {
       ...totals,
       periodId,
       schedule,
       hasWinningNumbers: period !== undefined,
+      cloudUncheckedCount: period ? await countCloudUnchecked(executor, period) : 0,
       wins,
       wonTwd: sumPrizeAmounts(wins),
-      unclaimedTwd: isClaimWindowClosed(schedule) ? 0 : sumPrizeAmounts(unclaimedWins),
+      unclaimedTwd: isClaimWindowClosed(schedule) ? 0 : sumPrizeAmounts(selectUnclaimedWins(wins)),
     };
   }
 
@@ -98,8 +101,12 @@ export function createInvoiceQueries(
       return [...selectWins(entries), ...entries.filter((entry) => !isWin(entry))];
     },
     async listUnclaimedPeriods() {
-      const periods = recordsStore.getState().periods.filter((period) => !isClaimWindowClosed(period));
-      const summaries = await Promise.all(periods.map(({ periodId }) => getPeriodSummary(periodId)));
+      const periods = recordsStore
+        .getState()
+        .periods.filter((period) => !isClaimWindowClosed(period));
+      const summaries = await Promise.all(
+        periods.map(({ periodId }) => getPeriodSummary(periodId)),
+      );
       return summaries.filter(({ unclaimedTwd }) => unclaimedTwd > 0).reverse();
     },
   };
