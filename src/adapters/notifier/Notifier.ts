@@ -1,5 +1,5 @@
 import type { LinkPathSource } from '@/adapters/LinkPathSource';
-import type { PermissionDecision, PermissionStatus } from '@/adapters/permissionStatus';
+import type { PermissionSource } from '@/adapters/permissionStatus';
 
 export interface NotificationText {
   title: string;
@@ -14,9 +14,7 @@ export interface PendingNotification {
 }
 
 /** Local notifications. A notification replaces an earlier one that has the same `id`. */
-export interface Notifier extends LinkPathSource {
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionDecision>;
+export interface Notifier extends PermissionSource, LinkPathSource {
   schedule(id: string, date: Date, text: NotificationText): Promise<void>;
   cancel(id: string): Promise<void>;
   /** The scheduled notifications that the system has not delivered yet. */

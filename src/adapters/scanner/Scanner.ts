@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { PermissionDecision, PermissionStatus } from '@/adapters/permissionStatus';
+import type { PermissionSource } from '@/adapters/permissionStatus';
 
 export interface ScannerPreviewProps {
   isTorchOn: boolean;
@@ -10,9 +10,7 @@ export interface ScannerPreviewProps {
   onError: () => void;
 }
 
-export interface Scanner {
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionDecision>;
+export interface Scanner extends PermissionSource {
   /** The camera preview. It fills its parent and scans while it is mounted. */
   Preview: ComponentType<ScannerPreviewProps>;
 }

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ReceiptSummary } from '@/components/scan/ReceiptSummary';
+import { Button, Card, Icon, Text } from '@/components/ui';
+import { getInvoiceResult } from '@/domain/invoiceResult';
+import type { SavedScan } from '@/domain/scanResult';
+import { useWinningPeriod } from '@/hooks/useWinningPeriod';
+import { sizes, spacing } from '@/theme';
+
+interface ScanCardProps {
+  scan: SavedScan;
+  onUndo(): void;
+}
+
+export function ScanCard({ scan, onUndo }: ScanCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { invoice, cloudOutcome, change } = scan;
+  const period = useWinningPeriod(invoice.periodId);
+  const isInserted = change.kind === 'inserted';
+  const statusColor = isInserted ? 'success' : 'info';
+
+  return (
+    <Card style={styles.card}>
+      <ReceiptSummary invoice={invoice} result={getInvoiceResult(invoice, period, cloudOutcome)} />
+      <View style={styles.statusRow}>
+        <Icon name={isInserted ? 'checkmark-circle' : 'copy'} size="small" color={statusColor} />
+        <Text variant="caption" font="bold" color={statusColor} style={styles.status}>
+          {t(`scan.change.${change.kind}`)}
+        </Text>
+        {change.kind !== 'unchanged' && (
+          <Button
+            label={t('common.undo')}
+            icon="arrow-undo-outline"
+            variant="text"
+            isCompact
+            onPress={onUndo}
+            style={styles.undo}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: 0 },
+  statusRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    minHeight: sizes.touchTarget,
+  },
+  status: { flex: 1 },
+  undo: { marginRight: -spacing.card },
+});

@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { FullNumberForm } from '@/components/quickCheck/FullNumberForm';
+import { Keypad } from '@/components/quickCheck/Keypad';
+import { NumbersUnavailable } from '@/components/quickCheck/NumbersUnavailable';
+import { PeriodSwitch } from '@/components/quickCheck/PeriodSwitch';
+import { SavedNumber } from '@/components/quickCheck/SavedNumber';
+import { SuffixCard } from '@/components/quickCheck/SuffixCard';
+import { Header, Screen, Text } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { useQuickCheck } from '@/hooks/useQuickCheck';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function QuickCheckScreen({ navigation }: RootScreenProps<'QuickCheck'>): ReactElement {
+  const { t } = useTranslation();
+  const periods = useStore(useServices().recordsStore, (state) => state.periods);
+  const [periodId, setPeriodId] = useState<string | null>(null);
+  const { step, setStep, editSuffix, saveNumber, undoSave, ...state } = useQuickCheck();
+
+  // Selected once, so that a draw that arrives while the user types does not change the period.
+  if (periodId === null && periods[0]) setPeriodId(periods[0].periodId);
+  const period = periods.find((candidate) => candidate.periodId === periodId);
+
+  const header = (
+    <Header
+      title={t('quickCheck.title')}
+      subtitle={t('quickCheck.subtitle')}
+      onBack={navigation.goBack}
+    />
+  );
+  if (!period) {
+    return (
+      <Screen header={header}>
+        <NumbersUnavailable />
+      </Screen>
+    );
+  }
+
+  function selectPeriod(selectedPeriodId: string): void {
+    setPeriodId(selectedPeriodId);
+    editSuffix({ type: 'clearDigits' });
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          {header}
+          <PeriodSwitch periodId={period.periodId} onChange={selectPeriod} />
+        </>
+      }
+      footer={
+        step.name !== 'fullNumber' && (
+          <>
+            <Text variant="caption" color="textMuted" align="center">
+              {t('quickCheck.checkedCount', { count: state.checkedCount })}
+              {' · '}
+              {t('quickCheck.matchCount', { count: state.matchCount })}
+            </Text>
+            <Keypad
+              onDigit={(digit) => editSuffix({ type: 'appendDigit', digit, numbers: period })}
+              onDelete={() => editSuffix({ type: 'deleteDigit' })}
+              onClear={() => editSuffix({ type: 'clearDigits' })}
+            />
+          </>
+        )
+      }
+    >
+      {step.name === 'suffix' && (
+        <SuffixCard
+          digits={state.digits}
+          match={state.match}
+          period={period}
+          onEnterFullNumber={() => setStep({ name: 'fullNumber' })}
+        />
+      )}
+      {step.name === 'fullNumber' && (
+        <FullNumberForm
+          suffix={state.digits}
+          onSubmit={(number) => saveNumber(number, period.periodId)}
+          onCancel={() => setStep({ name: 'suffix' })}
+        />
+      )}
+      {step.name === 'saved' && (
+        <SavedNumber
+          scan={step.scan}
+          onUndo={() => undoSave(step.scan)}
+          onOpenClaim={(invoiceId) => navigation.navigate('Claim', { invoiceId })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { TotalsCard } from '@/components/invoices/TotalsCard';
+import { CameraPanel } from '@/components/scan/CameraPanel';
+import { ScanCard } from '@/components/scan/ScanCard';
+import { WinSheet } from '@/components/scan/WinSheet';
+import { Banner, Card, Header, ListRow, Screen } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { sumPrizeAmounts } from '@/domain/invoiceResult';
+import { useClaimableWins } from '@/hooks/useClaimableWins';
+import { useGuardedWrite } from '@/hooks/useGuardedWrite';
+import type { RootScreenProps } from '@/navigation/types';
+import { createScanSession } from '@/services/scan/scanSession';
+
+export function ScanScreen({ navigation }: RootScreenProps<'Scan'>): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const guardWrite = useGuardedWrite();
+  const isFocused = useIsFocused();
+  const [session] = useState(() => createScanSession(services, services.adapters.haptics));
+  const [dismissedWinIds, setDismissedWinIds] = useState<string[]>([]);
+  const { scans, failedDrafts, hint } = useStore(session.store);
+  const wins = useClaimableWins(scans);
+  const visibleWin = wins.find(({ invoice }) => !dismissedWinIds.includes(invoice.id));
+  const latestScan = scans.at(-1);
+
+  return (
+    <Screen header={<Header title={t('scan.title')} onBack={navigation.goBack} />}>
+      {failedDrafts.length > 0 && (
+        <Banner
+          icon="alert-circle"
+          tone="error"
+          message={t('scan.saveFailed', { count: failedDrafts.length })}
+          action={{ label: t('common.retry'), onPress: session.retryFailedScans }}
+        />
+      )}
+      <CameraPanel
+        hint={t(`scan.hint.${hint}`)}
+        isWrongCode={hint !== 'default'}
+        onScan={session.handlePayload}
+        onTypeInstead={() => navigation.replace('InvoiceForm')}
+      >
+        {latestScan ? (
+          <ScanCard
+            scan={latestScan}
+            onUndo={() => guardWrite(() => session.undoScan(latestScan.invoice.id))}
+          />
+        ) : (
+          <Card>
+            <ListRow
+              icon="receipt-outline"
+              tone="accent"
+              title={t('scan.emptyTitle')}
+              subtitle={t('scan.emptyMessage')}
+            />
+          </Card>
+        )}
+        <TotalsCard
+          totals={[
+            { label: t('scan.scannedCount'), value: scans.length },
+            { label: t('scan.winCount'), value: wins.length },
+            {
+              label: t('scan.amountToClaim'),
+              value: sumPrizeAmounts(wins),
+              isHighlighted: wins.length > 0,
+            },
+          ]}
+        />
+      </CameraPanel>
+      {isFocused && visibleWin && (
+        <WinSheet
+          win={visibleWin}
+          onDismiss={() => setDismissedWinIds([...dismissedWinIds, visibleWin.invoice.id])}
+          onOpenClaim={(invoiceId) => navigation.navigate('Claim', { invoiceId })}
+        />
+      )}
+    </Screen>
+  );
+}
