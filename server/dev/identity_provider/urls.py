@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.identity_provider.views import handle_login
+
+urlpatterns = [path("fake/login/", handle_login, name="fake_login")]
