@@ -12,6 +12,6 @@ application = ProtocolTypeRouter(
     {
         "http": get_asgi_application(),
         # No origin check: the socket is anonymous and carries public topic names only.
-        "websocket": URLRouter([path("live", LiveUpdatesConsumer.as_asgi())]),
+        "websocket": URLRouter([path("live", LiveUpdatesConsumer.as_asgi())]),  # type: ignore[arg-type, list-item]
     }
 )

@@ -10,7 +10,7 @@ from core.forms import TranslationsFormField
 from core.languages import Language
 
 
-class TranslatedField(models.JSONField):  # type: ignore[type-arg]
+class TranslatedField(models.JSONField):
     """A JSON object that maps language codes to texts of at most `max_text_length` characters."""
 
     def __init__(

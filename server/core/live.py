@@ -5,7 +5,7 @@ import logging
 
 from asgiref.sync import async_to_sync
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
-from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from channels.layers import channel_layers
 from redis import RedisError
 
 from core.topics import Topic
@@ -36,4 +36,4 @@ def broadcast_topic(topic: Topic) -> None:
 
 async def _send_to_group(event: dict[str, str]) -> None:
     async with asyncio.timeout(BROADCAST_TIMEOUT_SECONDS):
-        await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(GROUP_NAME, event)
+        await channel_layers["default"].group_send(GROUP_NAME, event)

@@ -20,7 +20,7 @@ class QueryStringRedactingFormatter(logging.Formatter):
 class TracebackOnlyReporter(ExceptionReporter):
     """Omits the parameters, headers, cookies and settings that Django's error mail lists."""
 
-    def get_traceback_text(self) -> str:
+    def get_traceback_text(self) -> str:  # type: ignore[override]
         if self.exc_type is None:
             return ""
         return QUERY_STRING_PATTERN.sub("", "".join(traceback.format_exception(self.exc_value)))
