@@ -1,7 +1,11 @@
 from dataclasses import asdict
 
+from django.core.files.base import ContentFile
+
 from lottery.models import WinningPeriod
 from lottery.periods import get_period_schedule
+from lottery.services.cloud_prize_lists import create_cloud_prize_list, mark_cloud_prizes_complete
+from lottery.services.cloud_prize_loading import load_cloud_prize_list
 
 # Period, special, grand, first and extra sixth numbers, as drawn by the Ministry of Finance.
 DRAWS: list[tuple[str, str, str, list[str], list[str]]] = [
@@ -24,6 +28,15 @@ DRAWS: list[tuple[str, str, str, list[str], list[str]]] = [
     ("2020-05", "03016191", "62474899", ["33657726", "06142620", "66429962"], ["790"]),
 ]
 
+CLOUD_PRIZE_PERIOD_ID = "2026-09"
+# Invented numbers, by amount in TWD. The real lists have about 4.5 million.
+CLOUD_PRIZE_NUMBERS = {
+    1_000_000: "LK40271958",
+    2_000: "LB90455120 LH73018264",
+    800: "LA31800417 LG58290731 LM06483915",
+    500: "LB90412386 LB90467052 LC20938471 LJ81726354 LN47100293",
+}
+
 
 def seed_lottery() -> None:
     stored_period_ids = set(WinningPeriod.objects.values_list("period_id", flat=True))
@@ -40,3 +53,13 @@ def seed_lottery() -> None:
         for period_id, special, grand, first, extra_sixth in DRAWS
         if period_id not in stored_period_ids
     )
+    if CLOUD_PRIZE_PERIOD_ID not in stored_period_ids:
+        seed_cloud_prizes(WinningPeriod.objects.get(period_id=CLOUD_PRIZE_PERIOD_ID))
+
+
+def seed_cloud_prizes(period: WinningPeriod) -> None:
+    for amount_twd, numbers in CLOUD_PRIZE_NUMBERS.items():
+        file = ContentFile(numbers.encode(), name=f"sample-{amount_twd}.txt")
+        prize_list = create_cloud_prize_list(period=period, amount_twd=amount_twd, file=file)
+        load_cloud_prize_list(list_id=prize_list.pk)
+    mark_cloud_prizes_complete(period_id=period.period_id)

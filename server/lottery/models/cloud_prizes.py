@@ -67,7 +67,6 @@ class CloudPrizeList(models.Model):
     def delete_file_on_commit(self) -> None:
         if self.file.name:
             transaction.on_commit(partial(self.file.storage.delete, self.file.name), robust=True)
-            self.file = ""
 
 
 class CloudPrizeBucket(models.Model):

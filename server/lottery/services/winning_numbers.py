@@ -1,5 +1,8 @@
 from django.db import transaction
+from django.db.models import QuerySet
+from django.db.models.functions import Now
 
+from core.changes import notify_content_changed
 from core.imports import FileImporter, ImportReport
 from lottery.ministry_feed import parse_ministry_feed
 from lottery.models import WinningPeriod
@@ -46,6 +49,13 @@ def import_winning_numbers(*, data: bytes, publish: bool = False) -> ImportRepor
         unchanged_count=unchanged_count,
         skipped_rows=conflicts,
     )
+
+
+def publish_periods(*, periods: QuerySet[WinningPeriod]) -> int:
+    """Publish the drafts among `periods` and return their count."""
+    period_count = periods.filter(is_published=False).update(is_published=True, updated_at=Now())
+    notify_content_changed(WinningPeriod.content_topic)
+    return period_count
 
 
 def _list_numbers(period: WinningPeriod) -> list[str]:
