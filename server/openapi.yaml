@@ -186,6 +186,102 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /backup:
+    get:
+      operationId: getBackup
+      description: Return the user's backup.
+      tags:
+      - backup
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Backup'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          description: The database is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: saveBackup
+      description: Replace the user's backup, unless `baseRevision` is stale. The
+        limit is 10 MB.
+      tags:
+      - backup
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BackupUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BackupRevision'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          description: The database is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /cloud-prizes/lookup:
     post:
       operationId: lookUpCloudPrizes
@@ -224,6 +320,261 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          description: The database is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deals:
+    get:
+      operationId: listDeals
+      description: Published deals, newest first. The list omits expired deals; the
+        lookup returns them.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+          x-spec-enum-id: b003665b376dfe05
+          enum:
+          - convenienceStore
+          - drink
+          - other
+          - restaurant
+      - name: cursor
+        in: query
+        description: The `next` value of the previous page.
+        schema:
+          type: string
+      - in: query
+        name: language
+        schema:
+          type: string
+          enum:
+          - en
+          - fil
+          - hi
+          - id
+          - ja
+          - km
+          - ko
+          - ms
+          - th
+          - vi
+          - zh-Hans
+          - zh-Hant
+        description: Reduces each translation map to this language, else English,
+          else the original.
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: Words that must all occur; at most 100 characters.
+      tags:
+      - deals
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDealList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          description: The database is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deals/{id}:
+    get:
+      operationId: getDeal
+      description: Published deals, newest first. The list omits expired deals; the
+        lookup returns them.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this deal.
+        required: true
+      - in: query
+        name: language
+        schema:
+          type: string
+          enum:
+          - en
+          - fil
+          - hi
+          - id
+          - ja
+          - km
+          - ko
+          - ms
+          - th
+          - vi
+          - zh-Hans
+          - zh-Hant
+        description: Reduces each translation map to this language, else English,
+          else the original.
+      tags:
+      - deals
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deal'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          description: The database is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /news:
+    get:
+      operationId: listNews
+      description: Published articles, newest first.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+          x-spec-enum-id: 1e83eac12b6ec998
+          enum:
+          - events
+          - general
+          - labor
+      - name: cursor
+        in: query
+        description: The `next` value of the previous page.
+        schema:
+          type: string
+      - in: query
+        name: language
+        schema:
+          type: string
+          enum:
+          - en
+          - fil
+          - hi
+          - id
+          - ja
+          - km
+          - ko
+          - ms
+          - th
+          - vi
+          - zh-Hans
+          - zh-Hant
+        description: Reduces each translation map to this language, else English,
+          else the original.
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: Words that must all occur; at most 100 characters.
+      tags:
+      - news
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNewsItemList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          description: The database is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /news/{id}:
+    get:
+      operationId: getNewsItem
+      description: Published articles, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this article.
+        required: true
+      - in: query
+        name: language
+        schema:
+          type: string
+          enum:
+          - en
+          - fil
+          - hi
+          - id
+          - ja
+          - km
+          - ko
+          - ms
+          - th
+          - vi
+          - zh-Hans
+          - zh-Hant
+        description: Reduces each translation map to this language, else English,
+          else the original.
+      tags:
+      - news
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsItem'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
           content:
             application/json:
               schema:
@@ -351,6 +702,223 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Backup:
+      type: object
+      properties:
+        revision:
+          type: integer
+        savedAt:
+          type: string
+          format: date-time
+        uploadId:
+          type: string
+          format: uuid
+          nullable: true
+        document:
+          $ref: '#/components/schemas/BackupDocument'
+      required:
+      - document
+      - revision
+      - savedAt
+      - uploadId
+    BackupDocument:
+      type: object
+      properties:
+        formatVersion:
+          type: integer
+          enum:
+          - 1
+        carriers:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              label:
+                type: string
+                minLength: 1
+                maxLength: 20
+              code:
+                type: string
+                pattern: ^/[0-9A-Z.+-]{7}$
+              isDefault:
+                type: boolean
+              createdAt:
+                type: string
+                format: date-time
+              updatedAt:
+                type: string
+                format: date-time
+            required:
+            - id
+            - label
+            - code
+            - isDefault
+            - createdAt
+            - updatedAt
+            additionalProperties: false
+          maxItems: 10
+        invoices:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              carrierId:
+                type: string
+                format: uuid
+                nullable: true
+              number:
+                type: string
+                pattern: ^[A-Z]{2}[0-9]{8}$
+              periodId:
+                type: string
+                pattern: ^[0-9]{4}-(01|03|05|07|09|11)$
+              date:
+                type: string
+                format: date
+                nullable: true
+              store:
+                type: string
+                maxLength: 100
+                nullable: true
+              totalTwd:
+                type: integer
+                minimum: 0
+                maximum: 9007199254740991
+                nullable: true
+              isPrizeEligible:
+                type: boolean
+              ineligibleReason:
+                type: string
+                enum:
+                - buyerTaxId
+                - zeroTotal
+                - voided
+                - donated
+                - null
+                nullable: true
+              isCloudInvoice:
+                type: boolean
+              claimedAt:
+                type: string
+                format: date-time
+                nullable: true
+              updatedAt:
+                type: string
+                format: date-time
+            required:
+            - id
+            - carrierId
+            - number
+            - periodId
+            - date
+            - store
+            - totalTwd
+            - isPrizeEligible
+            - ineligibleReason
+            - isCloudInvoice
+            - claimedAt
+            - updatedAt
+            additionalProperties: false
+        favorites:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              kind:
+                type: string
+                enum:
+                - deal
+                - news
+                - place
+              refId:
+                type: string
+                minLength: 1
+              snapshotTitle:
+                type: string
+              savedAt:
+                type: string
+                format: date-time
+              updatedAt:
+                type: string
+                format: date-time
+            required:
+            - id
+            - kind
+            - refId
+            - snapshotTitle
+            - savedAt
+            - updatedAt
+            additionalProperties: false
+        tombstones:
+          type: array
+          items:
+            type: object
+            properties:
+              kind:
+                type: string
+                enum:
+                - carrier
+                - invoice
+                - favorite
+              id:
+                type: string
+                format: uuid
+              naturalKey:
+                type: string
+                minLength: 1
+              deletedAt:
+                type: string
+                format: date-time
+            required:
+            - kind
+            - id
+            - naturalKey
+            - deletedAt
+            additionalProperties: false
+      required:
+      - formatVersion
+      - carriers
+      - invoices
+      - favorites
+      - tombstones
+      additionalProperties: false
+    BackupRevision:
+      type: object
+      properties:
+        revision:
+          type: integer
+        savedAt:
+          type: string
+          format: date-time
+      required:
+      - revision
+      - savedAt
+    BackupUploadRequest:
+      type: object
+      properties:
+        baseRevision:
+          type: integer
+          minimum: 0
+          description: The revision that this document replaces; 0 for an account
+            without a backup.
+        uploadId:
+          type: string
+          format: uuid
+          description: Lets a client recognize its own upload after a lost response.
+        document:
+          $ref: '#/components/schemas/BackupDocument'
+      required:
+      - baseRevision
+      - document
     CloudPrize:
       type: object
       properties:
@@ -395,6 +963,144 @@ components:
       required:
       - cloudPrizeVersion
       - prizes
+    Deal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: object
+          additionalProperties:
+            type: string
+          description: Texts by language code; at most one entry when `language` is
+            given.
+          readOnly: true
+        terms:
+          type: object
+          additionalProperties:
+            type: string
+          description: Texts by language code; at most one entry when `language` is
+            given.
+          readOnly: true
+        originalLanguage:
+          type: string
+          x-extensible-enum:
+          - en
+          - zh-Hant
+          - zh-Hans
+          - vi
+          - th
+          - id
+          - fil
+          - km
+          - hi
+          - ja
+          - ko
+          - ms
+          readOnly: true
+        merchant:
+          type: string
+          readOnly: true
+        merchantChineseName:
+          type: string
+          readOnly: true
+          title: Chinese name
+          description: As on the shop's sign.
+        category:
+          type: string
+          x-extensible-enum:
+          - convenienceStore
+          - restaurant
+          - drink
+          - other
+          readOnly: true
+        kind:
+          type: string
+          x-extensible-enum:
+          - bogo
+          - discount
+          - other
+          readOnly: true
+        offer:
+          allOf:
+          - $ref: '#/components/schemas/DealOffer'
+          readOnly: true
+          nullable: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          readOnly: true
+          description: ISO weekdays in ascending order, Monday being 1. Empty means
+            every day.
+        imageUrl:
+          type: string
+          description: An absolute URL, or empty.
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          description: An absolute URL, or empty.
+          readOnly: true
+        validFrom:
+          type: string
+          format: date
+          readOnly: true
+        validTo:
+          type: string
+          format: date
+          readOnly: true
+          description: The deal holds through the whole of this day.
+        publishedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - category
+      - id
+      - imageUrl
+      - kind
+      - merchant
+      - merchantChineseName
+      - offer
+      - originalLanguage
+      - publishedAt
+      - terms
+      - thumbnailUrl
+      - title
+      - validFrom
+      - validTo
+      - weekdays
+    DealOffer:
+      type: object
+      properties:
+        type:
+          type: string
+          x-extensible-enum:
+          - buyGet
+          - percentOff
+          - secondItemPercentOff
+          readOnly: true
+        buyQuantity:
+          type: integer
+          nullable: true
+          description: Set for `buyGet`.
+        freeQuantity:
+          type: integer
+          nullable: true
+          description: Set for `buyGet`.
+        percentOff:
+          type: integer
+          nullable: true
+          description: Set for the other types.
+      required:
+      - buyQuantity
+      - freeQuantity
+      - percentOff
+      - type
     Error:
       type: object
       properties:
@@ -426,6 +1132,98 @@ components:
       required:
       - id
       - name
+    NewsItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        category:
+          type: string
+          x-extensible-enum:
+          - labor
+          - events
+          - general
+          readOnly: true
+        title:
+          type: object
+          additionalProperties:
+            type: string
+          description: Texts by language code; at most one entry when `language` is
+            given.
+          readOnly: true
+        body:
+          type: object
+          additionalProperties:
+            type: string
+          description: Texts by language code; at most one entry when `language` is
+            given.
+          readOnly: true
+        originalLanguage:
+          type: string
+          x-extensible-enum:
+          - en
+          - zh-Hant
+          - zh-Hans
+          - vi
+          - th
+          - id
+          - fil
+          - km
+          - hi
+          - ja
+          - ko
+          - ms
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        sourceName:
+          type: string
+          readOnly: true
+        sourceUrl:
+          type: string
+          readOnly: true
+          description: An http(s) URL, or empty.
+      required:
+      - body
+      - category
+      - id
+      - originalLanguage
+      - publishedAt
+      - sourceName
+      - sourceUrl
+      - title
+    PaginatedDealList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deal'
+        next:
+          type: string
+          nullable: true
+          description: The `cursor` of the next page; null on the last page.
+    PaginatedNewsItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsItem'
+        next:
+          type: string
+          nullable: true
+          description: The `cursor` of the next page; null on the last page.
     Place:
       type: object
       properties:
@@ -559,6 +1357,10 @@ components:
       - periodId
       - special
   securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+      description: The access token of a device session that is not revoked.
     oauthToken:
       type: http
       scheme: bearer
