@@ -1,5 +1,5 @@
 from datetime import timedelta
-from typing import Self
+from typing import NamedTuple, Self
 
 from django.contrib.postgres.fields import ArrayField
 from django.core.exceptions import ValidationError
@@ -43,6 +43,13 @@ class Weekday(models.IntegerChoices):
     FRIDAY = 5, "Fri"
     SATURDAY = 6, "Sat"
     SUNDAY = 7, "Sun"
+
+
+class Offer(NamedTuple):
+    offer_type: str
+    buy_quantity: int | None = None
+    free_quantity: int | None = None
+    percent_off: int | None = None
 
 
 OFFER_TYPES_BY_NUMBER_FIELD = {
@@ -114,6 +121,14 @@ class Deal(ContentModel):
                 for field_name, offer_types in OFFER_TYPES_BY_NUMBER_FIELD.items()
             ),
         ]
+
+    @property
+    def offer(self) -> Offer:
+        return Offer(self.offer_type, self.buy_quantity, self.free_quantity, self.percent_off)
+
+    @offer.setter
+    def offer(self, offer: Offer) -> None:
+        self.offer_type, self.buy_quantity, self.free_quantity, self.percent_off = offer
 
     def clean(self) -> None:
         """Validate the dates and the offer, clear unused offer numbers and derive `kind`."""

@@ -6,7 +6,7 @@ from rest_framework import serializers
 
 from core.content_views import ContentSerializer
 from core.serializers import OpenEnumField, TranslationsField
-from deals.models import Deal, DealCategory, DealKind, OfferType, Weekday
+from deals.models import Deal, DealCategory, DealKind, Offer, OfferType, Weekday
 
 
 @extend_schema_field({"type": "string", "description": "An absolute URL, or empty."})
@@ -21,8 +21,8 @@ class DealOfferSerializer(serializers.Serializer[Any]):
     free_quantity = serializers.IntegerField(allow_null=True, help_text="Set for `buyGet`.")
     percent_off = serializers.IntegerField(allow_null=True, help_text="Set for the other types.")
 
-    def get_attribute(self, instance: Deal) -> Deal | None:
-        return instance if instance.offer_type else None
+    def get_attribute(self, instance: Deal) -> Offer | None:
+        return instance.offer if instance.offer_type else None
 
 
 class DealSerializer(ContentSerializer):

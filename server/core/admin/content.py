@@ -1,0 +1,22 @@
+"""The list page that deals and news have in common."""
+
+from typing import Any
+
+from django.db.models import QuerySet
+from django.http import HttpRequest
+
+from core.admin.publishing import PublishableAdmin
+from core.admin.translations import TranslationCoverageAdmin
+from core.search import filter_by_search
+
+
+class ContentAdmin(PublishableAdmin, TranslationCoverageAdmin):
+    search_fields = ("search_index",)
+    search_help_text = "Search in any language"
+    list_per_page = 50
+    warn_unsaved_form = True
+
+    def get_search_results(
+        self, request: HttpRequest, queryset: QuerySet[Any], search_term: str
+    ) -> tuple[QuerySet[Any], bool]:
+        return filter_by_search(queryset, search_term), False

@@ -1,0 +1,3 @@
+from deals.admin.deals import DealAdmin
+
+__all__ = ["DealAdmin"]
