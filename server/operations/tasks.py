@@ -1,0 +1,24 @@
+from celery import shared_task
+
+from operations import alerts, polling
+from operations.models import Feed
+
+# Stops the worker process if parsing a downloaded feed does not finish.
+POLL_TIME_LIMIT_SECONDS = 120
+
+
+@shared_task
+def poll_due_feeds() -> None:
+    for feed_id in polling.list_due_feed_ids():
+        poll_feed.delay(feed_id)
+
+
+@shared_task(time_limit=POLL_TIME_LIMIT_SECONDS)
+def poll_feed(feed_id: int) -> None:
+    if feed := Feed.objects.filter(id=feed_id, is_enabled=True).first():
+        polling.poll_feed(feed=feed)
+
+
+@shared_task
+def send_due_alerts() -> None:
+    alerts.send_due_alerts()
