@@ -1,4 +1,4 @@
-import type { PermissionStatus } from '@/adapters/permissionStatus';
+import type { PermissionDecision, PermissionStatus } from '@/adapters/permissionStatus';
 import type { Position } from '@/domain/distance';
 
 export interface LocationFix {
@@ -9,9 +9,9 @@ export interface LocationFix {
 
 export interface Location {
   getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionDecision>;
   /** Whether the device-wide location switch is on. */
   isServiceEnabled(): Promise<boolean>;
-  /** Has no timeout: it stays pending for as long as the device has no fix. */
-  getFix(): Promise<LocationFix>;
+  /** Resolves to the unsubscribe function. Without a signal, `listener` is never called. */
+  subscribeToFixes(listener: (fix: LocationFix) => void): Promise<() => void>;
 }

@@ -1,13 +1,8 @@
 import type { ComponentType } from 'react';
 
 import type { Position } from '@/domain/distance';
+import type { MapCamera } from '@/domain/mapCamera';
 import type { Place, PlaceCategory } from '@/domain/place';
-
-export interface MapCamera {
-  center: Position;
-  /** Web Mercator zoom level with 512-point tiles. When omitted, the current level is kept. */
-  zoom?: number;
-}
 
 export interface MapPinProps {
   category: PlaceCategory;
@@ -32,3 +27,6 @@ export interface MapViewProps {
 }
 
 export type MapView = ComponentType<MapViewProps>;
+
+/** In points. */
+export const MARKER_RADII = { pin: 17, selectedPin: 24, cluster: 17, userDot: 7, userHalo: 22 };

@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useAdapters } from '@/context/ServicesContext';
+import { subscribeToUserLocation, type UserLocation } from '@/services/map/userLocation';
+
+import { useIsAppActive } from './useIsAppActive';
+
+interface UserLocationState {
+  userLocation: UserLocation;
+  /** Prompts for permission if it can, then locates again. */
+  requestLocation(): Promise<void>;
+}
+
+/** Follows the user while the screen is visible. A return from Settings reads the permission anew. */
+export function useUserLocation(): UserLocationState {
+  const { location } = useAdapters();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const [userLocation, setUserLocation] = useState<UserLocation>({ status: 'locating' });
+  const [lastRequest, setLastRequest] = useState({ isDenied: false });
+
+  useEffect(() => {
+    if (isFocused && isAppActive) {
+      return subscribeToUserLocation(location, setUserLocation);
+    }
+  }, [location, isFocused, isAppActive, lastRequest]);
+
+  async function requestLocation(): Promise<void> {
+    const isDenied = (await location.requestPermission()) === 'denied';
+    setUserLocation({ status: isDenied ? 'denied' : 'locating' });
+    setLastRequest({ isDenied });
+  }
+
+  // After a first refusal, Android reports the same state as before the first prompt.
+  const isRefused = lastRequest.isDenied && userLocation.status === 'notAsked';
+  return { userLocation: isRefused ? { status: 'denied' } : userLocation, requestLocation };
+}
