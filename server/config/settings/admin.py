@@ -52,11 +52,11 @@ UNFOLD = {
 
 # A lockout applies to one client address, so a stranger's failures never block the operator.
 AXES_LOCKOUT_PARAMETERS = ["ip_address"]
-AXES_CLIENT_IP_CALLABLE = "core.admin.lockout.get_client_address"
+AXES_CLIENT_IP_CALLABLE = "core.client_address.get_client_address"
 AXES_FAILURE_LIMIT = 5
 AXES_COOLOFF_TIME = timedelta(minutes=15)
 AXES_RESET_COOL_OFF_ON_FAILURE_DURING_LOCKOUT = False
-AXES_LOCKOUT_CALLABLE = "core.admin.lockout.render_lockout_page"
+AXES_LOCKOUT_TEMPLATE = "core/lockout.html"
 # The access log would keep the address of every app user who signs in, even after deletion.
 AXES_DISABLE_ACCESS_LOG = True
 AXES_ENABLE_ADMIN = False

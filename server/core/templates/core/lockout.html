@@ -1,9 +1,4 @@
-{% extends "unfold/layouts/unauthenticated.html" %}
-{% load static %}
+{% extends "core/error_page.html" %}
 
-{% block content %}
-  <img class="sign-in-logo" src="{% static 'core/logo.svg' %}" alt="">
-  {% include "unfold/helpers/unauthenticated_title.html" %}
-  <p>Logging in from this network is paused. Try again in {{ cool_off_minutes }} minutes.</p>
-  <a class="block mt-6 text-primary-500" href="{% url 'admin:login' %}">Back to the login page</a>
-{% endblock %}
+{% block heading %}Too many failed attempts{% endblock %}
+{% block explanation %}Logging in from this network is paused. Try again in {% widthratio cooloff_timedelta.seconds 60 1 %} minutes.{% endblock %}
