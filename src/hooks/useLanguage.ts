@@ -1,0 +1,8 @@
+import { use } from 'react';
+
+import { LanguageContext } from '@/context/LanguageContext';
+import type { Language } from '@/domain/language';
+
+export function useLanguage(): Language {
+  return use(LanguageContext);
+}
