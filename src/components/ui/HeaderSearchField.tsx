@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextInput } from './TextInput';
+
+const MAX_QUERY_LENGTH = 100;
+
+export interface HeaderSearch {
+  query: string;
+  placeholder: string;
+  onChangeQuery(query: string): void;
+}
+
+interface HeaderSearchFieldProps extends HeaderSearch {
+  onClose(): void;
+}
+
+export function HeaderSearchField({
+  query,
+  placeholder,
+  onChangeQuery,
+  onClose,
+}: HeaderSearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+
+  function closeSearch(): void {
+    onChangeQuery('');
+    onClose();
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    closeSearch();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isFocused || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isFocused]);
+
+  return (
+    <>
+      <View style={styles.field}>
+        <Icon name="search" size="small" color="textMuted" />
+        <TextInput
+          role="searchbox"
+          aria-label={placeholder}
+          placeholder={placeholder}
+          defaultValue={query}
+          onChangeText={onChangeQuery}
+          maxLength={MAX_QUERY_LENGTH}
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+        />
+      </View>
+      <IconButton icon="close" label={t('common.closeSearch')} onPress={closeSearch} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    marginLeft: spacing.gap,
+    paddingHorizontal: spacing.card,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceRaised,
+  },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { Text } from './Text';
+
+interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** Called for the backdrop and for Android's back button. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      visible={isVisible}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <View style={[styles.overlay, { paddingTop: insets.top }]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={() => onClose()}
+          style={styles.backdrop}
+        />
+        <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
+          <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+            <Text role="heading" variant="subtitle" font="bold">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: { flexGrow: 1, minHeight: sizes.touchTarget, outlineStyle: 'solid', outlineWidth: 0 },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.gap, padding: spacing.gutter },
+});
