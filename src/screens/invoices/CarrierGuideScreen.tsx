@@ -1,0 +1,51 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Card, Header, ListRow, Screen, Text } from '@/components/ui';
+import { E_INVOICE_PLATFORM_URL } from '@/constants';
+import type { RootScreenProps } from '@/navigation/types';
+
+const STEPS = [
+  { name: 'visit', icon: 'globe-outline' },
+  { name: 'register', icon: 'person-add-outline' },
+  { name: 'save', icon: 'barcode-outline' },
+] as const;
+
+export function CarrierGuideScreen({ navigation }: RootScreenProps<'CarrierGuide'>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen
+      header={<Header title={t('carriers.guide.title')} onBack={navigation.goBack} />}
+      footer={
+        <>
+          <Button
+            label={t('carriers.guide.openWebsite')}
+            icon="open-outline"
+            onPress={() => openBrowserAsync(E_INVOICE_PLATFORM_URL)}
+          />
+          <Button
+            label={t('carriers.guide.haveCode')}
+            variant="secondary"
+            onPress={() => navigation.replace('CarrierForm')}
+          />
+        </>
+      }
+    >
+      <Text color="textMuted">{t('carriers.guide.intro')}</Text>
+      <Card isList>
+        {STEPS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone="accent"
+            title={t(`carriers.guide.${name}Title`)}
+            subtitle={t(`carriers.guide.${name}Message`)}
+          />
+        ))}
+      </Card>
+      <Banner icon="shield-checkmark-outline" tone="info" message={t('carriers.guide.warning')} />
+    </Screen>
+  );
+}
