@@ -1,0 +1,29 @@
+import type { AxiosAdapter } from 'axios';
+
+import type { AdBanner } from './adBanner/AdBanner';
+import type { BackgroundTask } from './backgroundTask/BackgroundTask';
+import type { DatePicker } from './datePicker/DatePicker';
+import type { Display } from './display/Display';
+import type { Haptics } from './haptics/Haptics';
+import type { LiveUpdates } from './liveUpdates/LiveUpdates';
+import type { Network } from './network/Network';
+import type { Notifier } from './notifier/Notifier';
+import type { QuickActions } from './quickActions/QuickActions';
+import type { Scanner } from './scanner/Scanner';
+import type { Sqlite } from './sqlite/Sqlite';
+
+/** The device capabilities that an entry point hands to the app. */
+export interface Adapters {
+  httpTransport: AxiosAdapter;
+  sqlite: Sqlite;
+  network: Network;
+  liveUpdates: LiveUpdates;
+  haptics: Haptics;
+  display: Display;
+  notifier: Notifier;
+  scanner: Scanner;
+  quickActions: QuickActions;
+  backgroundTask: BackgroundTask;
+  AdBanner: AdBanner;
+  DatePicker: DatePicker;
+}

@@ -1,0 +1,29 @@
+import { getAdapter } from 'axios';
+
+import type { Adapters } from './Adapters';
+import { DeviceAdBanner } from './adBanner/deviceAdBanner';
+import { deviceBackgroundTask } from './backgroundTask/deviceBackgroundTask';
+import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
+import { createDeviceDisplay } from './display/deviceDisplay';
+import { deviceHaptics } from './haptics/deviceHaptics';
+import { deviceLiveUpdates } from './liveUpdates/deviceLiveUpdates';
+import { deviceNetwork } from './network/deviceNetwork';
+import { deviceNotifier } from './notifier/deviceNotifier';
+import { createDeviceQuickActions } from './quickActions/deviceQuickActions';
+import { deviceScanner } from './scanner/deviceScanner';
+import { deviceSqlite } from './sqlite/deviceSqlite';
+
+export const deviceAdapters: Adapters = {
+  httpTransport: getAdapter('xhr'),
+  sqlite: deviceSqlite,
+  network: deviceNetwork,
+  liveUpdates: deviceLiveUpdates,
+  haptics: deviceHaptics,
+  display: createDeviceDisplay(),
+  notifier: deviceNotifier,
+  scanner: deviceScanner,
+  quickActions: createDeviceQuickActions(),
+  backgroundTask: deviceBackgroundTask,
+  AdBanner: DeviceAdBanner,
+  DatePicker: DeviceDatePicker,
+};

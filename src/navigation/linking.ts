@@ -1,0 +1,45 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { addEventListener, getInitialURL } from 'expo-linking';
+
+import type { LinkPathSource } from '@/adapters/LinkPathSource';
+import { LINK_PREFIX } from '@/constants';
+import { periodIdSchema } from '@/domain/period';
+
+import type { RootStackParamList } from './types';
+
+const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
+  // Keeps the tabs beneath a linked screen, so that Back has a destination after a cold start.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { screens: { Invoices: '', Deals: 'deals', News: 'news', Map: 'map', More: 'more' } },
+    CarrierBarcode: 'barcode',
+    Scan: 'scan',
+    Results: {
+      path: 'results/:periodId?',
+      parse: { periodId: (text) => periodIdSchema.safeParse(text).data },
+    },
+  },
+};
+
+/** Routes the system's links, and the paths that `pathSources` report, to their screens. */
+export function createLinking(pathSources: LinkPathSource[]): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: [LINK_PREFIX],
+    config: LINK_CONFIG,
+    async getInitialURL() {
+      const paths = await Promise.all(pathSources.map((source) => source.getInitialPath()));
+      const initialPath = paths.find((path) => path !== null);
+      return initialPath ? LINK_PREFIX + initialPath : getInitialURL();
+    },
+    subscribe(listener) {
+      const urlSubscription = addEventListener('url', ({ url }) => listener(url));
+      const unsubscribeFunctions = pathSources.map((source) =>
+        source.subscribeToPaths((path) => listener(LINK_PREFIX + path)),
+      );
+      return () => {
+        urlSubscription.remove();
+        unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      };
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import type { Adapters } from '@/adapters/Adapters';
+import { startNetworkSync } from '@/stores/networkStore';
+
+import { createContentServices, type ContentServices, startContentSync } from './contentServices';
+import { type CoreServices, createCoreServices } from './coreServices';
+import { createRecordServices, type RecordServices, startRecordSync } from './recordServices';
+import {
+  createReminderServices,
+  type ReminderServices,
+  startReminderSync,
+} from './reminderServices';
+
+export type Services = CoreServices & RecordServices & ContentServices & ReminderServices;
+
+/** Each area receives the services of the areas before it. */
+async function createServices(adapters: Adapters): Promise<Services> {
+  const core = await createCoreServices(adapters);
+  const withRecords = { ...core, ...(await createRecordServices(core)) };
+  const withContent = { ...withRecords, ...(await createContentServices(withRecords)) };
+  return { ...withContent, ...createReminderServices(withContent) };
+}
+
+const servicesByAdapters = new WeakMap<Adapters, Promise<Services>>();
+
+/**
+ * Memoized, so that the interface and the background task share one connection and one set of
+ * stores. A failure is not memoized, so that it can be retried.
+ */
+export function loadServices(adapters: Adapters): Promise<Services> {
+  const services = servicesByAdapters.get(adapters) ?? createServices(adapters);
+  servicesByAdapters.set(adapters, services);
+  services.catch(() => servicesByAdapters.delete(adapters));
+  return services;
+}
+
+/** Starts the subscriptions and requests of an open app. Returns the function that stops them. */
+export function startSync(services: Services): () => void {
+  const stopFunctions = [
+    startNetworkSync(services.networkStore, services.adapters.network),
+    startRecordSync(services),
+    startContentSync(services),
+    startReminderSync(services),
+  ];
+  return () => stopFunctions.forEach((stopSync) => stopSync());
+}
