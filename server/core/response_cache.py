@@ -8,6 +8,7 @@ import hashlib
 import uuid
 from collections.abc import Callable
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Any, ClassVar, NamedTuple
 
 from django.core.cache import cache
@@ -61,7 +62,7 @@ class ResponseCacheMiddleware:
         self.get_response = get_response
 
     def __call__(self, request: HttpRequest) -> HttpResponse:
-        view_class = _find_cached_view(request)
+        view_class = _find_cached_view(request.path_info) if _is_cacheable(request) else None
         if view_class is None:
             return self.get_response(request)
 
@@ -84,11 +85,14 @@ def invalidate_topic(topic: Topic) -> None:
     cache.set(_get_version_key(topic), uuid.uuid4().hex, timeout=None)
 
 
-def _find_cached_view(request: HttpRequest) -> type[CachedResponseMixin] | None:
-    if request.method != "GET" or not CACHEABLE_PARAMETERS.issuperset(request.GET):
-        return None
+def _is_cacheable(request: HttpRequest) -> bool:
+    return request.method == "GET" and CACHEABLE_PARAMETERS.issuperset(request.GET)
+
+
+@lru_cache(maxsize=1024)
+def _find_cached_view(path: str) -> type[CachedResponseMixin] | None:
     try:
-        view_class: type = getattr(resolve(request.path_info).func, "cls", object)
+        view_class: type = getattr(resolve(path).func, "cls", object)
     except Resolver404:
         return None
     return view_class if issubclass(view_class, CachedResponseMixin) else None

@@ -29,7 +29,7 @@
           {% include "unfold/helpers/field.html" %}
         {% endfor %}
         <div class="flex gap-2">
-          {% component "unfold/components/button.html" with submit=1 form=None title=None %}Import{% endcomponent %}
+          {% component "unfold/components/button.html" with submit=1 form=None title=None %}{{ submit_label|default:"Import" }}{% endcomponent %}
           {% url opts|admin_urlname:"changelist" as changelist_url %}
           {% component "unfold/components/button.html" with href=changelist_url variant="default" form=None title=None %}Back to the list{% endcomponent %}
         </div>

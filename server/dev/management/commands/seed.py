@@ -1,6 +1,5 @@
 from typing import Any
 
-from django.apps import apps
 from django.core.cache import caches
 from django.core.management.base import BaseCommand, CommandParser
 from django.db import connection, transaction
@@ -45,11 +44,12 @@ class Command(BaseCommand):
             seed_places()
             for topic in Topic:
                 notify_content_changed(topic)
-        self.stdout.write(f"Seeded. Admin login: {OPERATOR_USERNAME} / {OPERATOR_PASSWORD}")
+        if options["verbosity"]:
+            self.stdout.write(f"Seeded. Admin login: {OPERATOR_USERNAME} / {OPERATOR_PASSWORD}")
 
 
 def delete_all_rows() -> None:
-    tables = {model._meta.db_table for model in apps.get_models(include_auto_created=True)}
+    tables = set(connection.introspection.django_table_names(only_existing=True))
     with connection.cursor() as cursor:
         # Foreign keys are checked on commit, so the order is irrelevant.
         for table in sorted(tables - PRESERVED_TABLES):
