@@ -39,6 +39,6 @@ class FeedAdmin(ModelAdmin):
     def get_result(self, feed: Feed) -> str:
         return Truncator(feed.last_result).chars(RESULT_PREVIEW_LENGTH)
 
-    @action(description="Save and check now", permissions=["operations.change_feed"])
+    @action(description="Save and check now", permissions=["change"])
     def save_and_poll(self, request: HttpRequest, feed: Feed) -> None:
         transaction.on_commit(partial(poll_feed, feed=feed))

@@ -113,7 +113,7 @@ class DealAdmin(ContentAdmin, DealImportAdmin):
     @action(
         description="Duplicate",
         icon="content_copy",
-        permissions=["deals.add_deal"],
+        permissions=["duplicate"],
         dialog={
             "title": "Duplicate for the next run",
             "description": "Creates a draft from the saved deal. It starts after this one ends.",
@@ -130,3 +130,6 @@ class DealAdmin(ContentAdmin, DealImportAdmin):
         messages.success(request, "This is the new draft. Check its dates, then publish it.")
         copy_url = reverse("admin:deals_deal_change", args=[copy.id])
         return HttpResponse(headers={"HX-Redirect": copy_url})
+
+    def has_duplicate_permission(self, request: HttpRequest, object_id: str | None = None) -> bool:
+        return bool(self.has_add_permission(request))
