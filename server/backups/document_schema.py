@@ -77,7 +77,7 @@ DOCUMENT = build_object_schema(
 )
 
 # The unique indexes of the phone's tables. A document that violates one could not be restored.
-UNIQUE_KEYS = {
+UNIQUE_KEYS: dict[str, list[tuple[str, ...]]] = {
     "carriers": [("id",), ("code",)],
     "invoices": [("id",), ("periodId", "number")],
     "favorites": [("id",), ("kind", "refId")],
