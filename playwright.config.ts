@@ -12,7 +12,8 @@ import { getChromiumLaunchOptions } from './scripts/chromium';
 import { PYTHON_PATH, SERVER_DIRECTORY } from './scripts/serverPaths';
 import type { Language } from './src/domain/language';
 
-const { SCREENSHOT_LANGUAGE = 'en', SCREENSHOT_WIDTH = '390' } = process.env;
+const SCREENSHOT_LANGUAGE = process.env.SCREENSHOT_LANGUAGE ?? 'en';
+const SCREENSHOT_WIDTH = process.env.SCREENSHOT_WIDTH ?? '390';
 const PHONE_ASPECT_RATIO = 844 / 390;
 
 function getViewport(width: number) {

@@ -1,9 +1,13 @@
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { App } from '@/App';
 import { defineBackgroundRefresh } from '@/services/backgroundRefresh';
 
 import { devAdapters } from './adapters/devAdapters';
 
-defineBackgroundRefresh(devAdapters);
-registerRootComponent(() => <App adapters={devAdapters} />);
+// The sign-in popup returns to this entry only to pass its URL to the window that opened it.
+if (maybeCompleteAuthSession().type !== 'success') {
+  defineBackgroundRefresh(devAdapters);
+  registerRootComponent(() => <App adapters={devAdapters} />);
+}

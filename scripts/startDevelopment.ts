@@ -6,7 +6,8 @@ import { concurrently } from 'concurrently';
 
 import { PYTHON_PATH, SERVER_DIRECTORY } from './serverPaths';
 
-const { API_HOST = '127.0.0.1', API_PORT = '8000' } = process.env;
+const API_HOST = process.env.API_HOST ?? '127.0.0.1';
+const API_PORT = process.env.API_PORT ?? '8000';
 const PREVIEW_PORT = 8090;
 const API_URL = `http://localhost:${API_PORT}`;
 const SERVER_ENVIRONMENT = { DJANGO_SETTINGS_MODULE: 'dev.settings', PYTHONUNBUFFERED: '1' };

@@ -1,9 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
 import { createTestApp } from '@test/createTestApp';
 import { createFakeAdapters } from '@test/fakeAdapters';
 import { renderApp } from '@test/renderApp';
+import { pressButton, pressControl } from '@test/userActions';
 
 import { App } from './App';
 
@@ -18,8 +19,8 @@ test('the first run preselects the language of the device', async () => {
 test('the language of the first run is stored', async () => {
   const { adapters, services } = await renderApp(await createTestApp({ isFirstRun: true }));
 
-  fireEvent.press(screen.getByRole('radio', { name: 'ไทย' }));
-  fireEvent.press(screen.getByRole('button', { name: services.i18n.t('common.continue') }));
+  await pressControl('radio', 'ไทย');
+  await pressButton(services.i18n.t('common.continue'));
   await screen.findAllByRole('tab');
 
   const restartedApp = await createTestApp({ adapters, isFirstRun: true });
@@ -34,7 +35,7 @@ test('a failed migration offers a retry that starts the app', async () => {
   await screen.findByText('Onglai could not open your data');
 
   adapters.sqlite.failingStatementPattern = null;
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Choose your language')).toBeVisible();
 });
@@ -45,10 +46,10 @@ test('a screen that throws offers a retry that returns to Invoices', async () =>
     throw new Error('render failure');
   }
   await renderApp(await createTestApp({ adapters: { AdBanner } }));
-  fireEvent.press(screen.getByRole('tab', { name: 'Deals' }));
+  await pressControl('tab', 'Deals');
   await screen.findByText('Something went wrong');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Add your first carrier')).toBeVisible();
 });

@@ -1,6 +1,10 @@
 import { getAdapter } from 'axios';
 
 import type { Adapters } from '@/adapters/Adapters';
+
+import { devFilePicker } from './devFilePicker';
+import { devSessionStorage } from './devSessionStorage';
+import { deviceAuthBrowser } from '@/adapters/authBrowser/deviceAuthBrowser';
 import { deviceHaptics } from '@/adapters/haptics/deviceHaptics';
 import { deviceLiveUpdates } from '@/adapters/liveUpdates/deviceLiveUpdates';
 import { deviceNetwork } from '@/adapters/network/deviceNetwork';
@@ -8,11 +12,13 @@ import { createDeviceQuickActions } from '@/adapters/quickActions/deviceQuickAct
 import { deviceSqlite } from '@/adapters/sqlite/deviceSqlite';
 
 import { devBackgroundTask } from './devBackgroundTask';
+import { devLocation } from './devLocation';
 import { devNotifier } from './devNotifier';
 import { devScanner } from './devScanner';
 import { FakeAdBanner } from './FakeAdBanner';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeDisplay } from './FakeDisplay';
+import { SchematicMapView } from './schematicMap/SchematicMapView';
 
 /** The device adapters, with stand-ins for those that cannot run in a browser. */
 export const devAdapters: Adapters = {
@@ -26,6 +32,11 @@ export const devAdapters: Adapters = {
   scanner: devScanner,
   quickActions: createDeviceQuickActions(),
   backgroundTask: devBackgroundTask,
+  location: devLocation,
+  filePicker: devFilePicker,
+  sessionStorage: devSessionStorage,
+  authBrowser: deviceAuthBrowser,
   AdBanner: FakeAdBanner,
   DatePicker: FakeDatePicker,
+  MapView: SchematicMapView,
 };

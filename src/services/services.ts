@@ -1,6 +1,12 @@
 import type { Adapters } from '@/adapters/Adapters';
 import { startNetworkSync } from '@/stores/networkStore';
 
+import { createAccountServices, type AccountServices, startAccountSync } from './accountServices';
+import {
+  createCloudPrizeServices,
+  type CloudPrizeServices,
+  startCloudPrizeSync,
+} from './cloudPrizeServices';
 import { createContentServices, type ContentServices, startContentSync } from './contentServices';
 import { type CoreServices, createCoreServices } from './coreServices';
 import { createRecordServices, type RecordServices, startRecordSync } from './recordServices';
@@ -10,14 +16,21 @@ import {
   startReminderSync,
 } from './reminderServices';
 
-export type Services = CoreServices & RecordServices & ContentServices & ReminderServices;
+export type Services = CoreServices &
+  RecordServices &
+  CloudPrizeServices &
+  ContentServices &
+  ReminderServices &
+  AccountServices;
 
 /** Each area receives the services of the areas before it. */
 async function createServices(adapters: Adapters): Promise<Services> {
   const core = await createCoreServices(adapters);
   const withRecords = { ...core, ...(await createRecordServices(core)) };
-  const withContent = { ...withRecords, ...(await createContentServices(withRecords)) };
-  return { ...withContent, ...createReminderServices(withContent) };
+  const withCloudPrizes = { ...withRecords, ...createCloudPrizeServices(withRecords) };
+  const withContent = { ...withCloudPrizes, ...(await createContentServices(withCloudPrizes)) };
+  const withReminders = { ...withContent, ...createReminderServices(withContent) };
+  return { ...withReminders, ...(await createAccountServices(withReminders)) };
 }
 
 const servicesByAdapters = new WeakMap<Adapters, Promise<Services>>();
@@ -38,8 +51,10 @@ export function startSync(services: Services): () => void {
   const stopFunctions = [
     startNetworkSync(services.networkStore, services.adapters.network),
     startRecordSync(services),
+    startCloudPrizeSync(services),
     startContentSync(services),
     startReminderSync(services),
+    startAccountSync(services),
   ];
   return () => stopFunctions.forEach((stopSync) => stopSync());
 }

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import {
-  FlatList,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -10,6 +10,8 @@ import {
 
 import type { Carrier } from '@/domain/carrier';
 import { colors, radii, spacing } from '@/theme';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface CarrierPagerProps {
   carriers: Carrier[];
@@ -26,7 +28,7 @@ export function CarrierPager({
   onChangeCarrier,
 }: CarrierPagerProps): ReactElement {
   const { width } = useWindowDimensions();
-  const [initialScrollIndex] = useState(initialIndex);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -40,17 +42,24 @@ export function CarrierPager({
 
   return (
     <View style={styles.pager}>
-      <FlatList
-        data={carriers}
-        renderItem={({ item }) => <View style={{ width }}>{renderCarrier(item)}</View>}
-        getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
-        initialScrollIndex={initialScrollIndex}
+      <ScrollView
+        ref={scrollViewRef}
         horizontal
         pagingEnabled
         scrollEnabled={carriers.length > 1}
         showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={handleScroll}
-      />
+        onContentSizeChange={() =>
+          scrollViewRef.current?.scrollTo({ x: pageIndex * width, animated: false })
+        }
+      >
+        {carriers.map((carrier) => (
+          <View key={carrier.id} style={{ width }}>
+            {renderCarrier(carrier)}
+          </View>
+        ))}
+      </ScrollView>
       {carriers.length > 1 && (
         <View style={styles.dots} aria-hidden>
           {carriers.map(({ id }, index) => (

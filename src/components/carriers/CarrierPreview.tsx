@@ -18,7 +18,11 @@ export function CarrierPreview({ label, typedCode }: CarrierPreviewProps): React
   const code = carrierCodeSchema.safeParse(typedCode).data;
 
   if (code) {
-    return <CarrierCard label={label} code={code} />;
+    return (
+      <View>
+        <CarrierCard label={label} code={code} />
+      </View>
+    );
   }
   return (
     <View style={styles.placeholder}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Text } from '@/components/ui';
-import { colors, spacing } from '@/theme';
+import { colors } from '@/theme';
 
 const CHINESE_PHRASE = '我要用載具';
 const PINYIN_PHRASE = 'Wǒ yào yòng zàijù';

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useBackButton } from '@/hooks/useBackButton';
 import { colors, radii, spacing } from '@/theme';
 
 import { Icon } from './Icon';
@@ -28,25 +28,13 @@ export function HeaderSearchField({
   onClose,
 }: HeaderSearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
 
   function closeSearch(): void {
     onChangeQuery('');
     onClose();
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    closeSearch();
-    return true;
-  });
-
-  useEffect(() => {
-    if (!isFocused || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isFocused]);
+  useBackButton(closeSearch);
 
   return (
     <>

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { changeAppState } from '@test/appState';
 import { createTestApp } from '@test/createTestApp';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -11,7 +12,7 @@ async function openBarcodeScreen() {
   const app = await createTestApp();
   await app.services.saveCarrier({ label: 'Work', code: '/ABC1234', isDefault: true });
   await renderApp(app);
-  fireEvent.press(screen.getByRole('button', { name: 'Show the barcode of Work' }));
+  await pressButton('Show the barcode of Work');
   await screen.findByText('我要用載具');
   return app.adapters;
 }
@@ -25,7 +26,7 @@ test('enables barcode mode while it is open', async () => {
 test.each(['Close', 'Edit carrier'])('disables barcode mode on "%s"', async (name) => {
   const { display } = await openBarcodeScreen();
 
-  fireEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
 
   await waitFor(() => expect(display.isBarcodeModeEnabled).toBe(false));
 });
@@ -50,7 +51,7 @@ test('enables barcode mode again when the app returns', async () => {
 test('copies the code', async () => {
   await openBarcodeScreen();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Copy the code' }));
+  await pressButton('Copy the code');
 
   await screen.findByText('Code copied');
   expect(setStringAsync).toHaveBeenCalledWith('/ABC1234');

@@ -1,17 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestApp, type TestApp } from '@test/createTestApp';
 import { renderApp } from '@test/renderApp';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 let app: TestApp;
 
-async function pressButton(name: string) {
-  fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
-}
-
 async function submitForm(label: string, code: string) {
-  fireEvent.changeText(await screen.findByLabelText('Label'), label);
-  fireEvent.changeText(screen.getByLabelText('Carrier code'), code);
+  await fillField('Label', label);
+  await fillField('Carrier code', code);
   await pressButton('Save');
 }
 
@@ -61,7 +58,7 @@ test.each([
 test('moves the default to the new carrier', async () => {
   await openAddForm();
 
-  fireEvent.press(await screen.findByRole('switch'));
+  await pressControl('switch', /Use as default/);
   await submitForm('Home', '/AB12.+-');
 
   await screen.findByRole('button', { name: 'Show the barcode of Home' });
@@ -81,7 +78,7 @@ test('keeps the typed input when the write fails', async () => {
 
 test('asks before typed input is discarded', async () => {
   await openAddForm();
-  fireEvent.changeText(await screen.findByLabelText('Carrier code'), '/AB');
+  await fillField('Carrier code', '/AB');
 
   await pressButton('Back');
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { AccountCard } from '@/components/account/AccountCard';
 import { Card, Header, ListRow, Screen } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -15,6 +16,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactElement
 
   return (
     <Screen header={<Header title={t('tabs.more')} />}>
+      <AccountCard onOpenAccount={() => navigation.navigate('Account')} />
       <Card isList>
         <ListRow
           icon="star"
