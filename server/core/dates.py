@@ -38,7 +38,7 @@ def parse_datetime(text: str) -> datetime:
     `text` is no date or has several readings, as a two-digit year or `01/02/2027` does.
     """
     invalid_date_error = ValueError(
-        f'"{text:.{MAX_TEXT_LENGTH}}" is not a date with a full year, '
+        f'"{text:.{MAX_TEXT_LENGTH}}" is not a valid date with a full year, '
         "such as 2027-01-31 or 116/01/31."
     )
     normalized_text = _normalize_date_text(text)

@@ -2,7 +2,11 @@ from typing import Any
 
 from django import forms
 from django.core.files.uploadedfile import UploadedFile
-from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget, UnfoldBooleanSwitchWidget
+from unfold.widgets import (
+    UnfoldAdminCheckboxSelectMultipleWidget,
+    UnfoldAdminImageFieldWidget,
+    UnfoldBooleanSwitchWidget,
+)
 
 from core.admin.file_import import FileImportForm
 from core.date_forms import TaiwanDateField
@@ -28,6 +32,7 @@ class DealForm(forms.ModelForm):  # type: ignore[type-arg]
             "valid_to": TaiwanDateField,
             "image": forms.FileField,
         }
+        widgets = {"image": UnfoldAdminImageFieldWidget({"accept": "image/*"})}
         help_texts = {
             "image": f"JPEG, PNG or WebP, up to {MAX_IMAGE_MEGABYTES} MB. "
             "Lists show the middle of it as a square."

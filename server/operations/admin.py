@@ -1,17 +1,20 @@
 from functools import partial
+from typing import Any, Literal
 
 from django.contrib import admin
 from django.db import transaction
 from django.http import HttpRequest
 from django.utils.text import Truncator
 from unfold.admin import ModelAdmin
-from unfold.decorators import action, display
+from unfold.decorators import action
 
+from core.admin.labels import render_label
 from operations.models import Feed
 from operations.polling import poll_feed
 
 RESULT_PREVIEW_LENGTH = 80
-STATUS_LABEL_VARIANTS = {
+STATUS_LABEL_VARIANTS: dict[str, Literal["success", "info", "warning", "danger"]] = {
+    Feed.Status.UNPOLLED: "info",
     Feed.Status.SUCCEEDED: "success",
     Feed.Status.INCOMPLETE: "warning",
     Feed.Status.FAILED: "danger",
@@ -22,20 +25,24 @@ STATUS_LABEL_VARIANTS = {
 class FeedAdmin(ModelAdmin):
     list_display = ("name", "kind", "get_status", "get_result", "last_polled_at", "is_enabled")
     list_filter = ("kind", "last_status", "is_enabled")
+    list_before_template = "operations/feed_introduction.html"
     search_fields = ("name", "url")
     readonly_fields = ("get_status", "last_polled_at", "last_result")
     fieldsets = (
-        ("Source", {"fields": ["name", "url", "kind", "language", "category", "is_enabled"]}),
-        ("Last check", {"fields": readonly_fields}),
+        ("Source", {"fields": ["name", "url", "kind", "is_enabled"]}),
+        ("For a news feed", {"fields": ["language", "category"]}),
     )
-    conditional_fields = dict.fromkeys(("language", "category"), f"kind == '{Feed.Kind.NEWS}'")
     actions_submit_line = ["save_and_poll"]
 
-    @display(description="Status", ordering="last_status", label=STATUS_LABEL_VARIANTS)
-    def get_status(self, feed: Feed) -> tuple[str, str]:
-        return feed.last_status, feed.get_last_status_display()
+    def get_fieldsets(self, request: HttpRequest, obj: Feed | None = None) -> Any:
+        result_fieldset = ("Last check", {"fields": self.readonly_fields})
+        return (result_fieldset, *self.fieldsets) if obj else self.fieldsets
 
-    @display(description="Last result")
+    @admin.display(description="Status", ordering="last_status")
+    def get_status(self, feed: Feed) -> str:
+        return render_label(feed.get_last_status_display(), STATUS_LABEL_VARIANTS[feed.last_status])
+
+    @admin.display(description="Last result")
     def get_result(self, feed: Feed) -> str:
         return Truncator(feed.last_result).chars(RESULT_PREVIEW_LENGTH)
 

@@ -16,7 +16,7 @@ from core.admin.publishing import PublicationStatusFilter
 from core.admin.translations import TranslationCoverageFilter
 from deals.admin.imports import DealImportAdmin
 from deals.forms import DealForm
-from deals.models import ENDING_SOON_DAY_COUNT, Deal, DealQuerySet, OfferType
+from deals.models import ENDING_SOON_DAY_COUNT, Deal, DealQuerySet
 from deals.services import duplicate_deal
 
 
@@ -57,7 +57,7 @@ class DealAdmin(ContentAdmin, DealImportAdmin):
     actions = [*ContentAdmin.actions, "duplicate_selected"]
     actions_detail = ["duplicate_for_next_run"]
     fieldsets = (
-        ("Merchant", {"fields": [("merchant", "merchant_chinese_name"), "category", "image"]}),
+        ("Merchant", {"fields": ["merchant", "merchant_chinese_name", "category", "image"]}),
         (
             "Offer",
             {
@@ -67,7 +67,8 @@ class DealAdmin(ContentAdmin, DealImportAdmin):
                     "buy_quantity",
                     "free_quantity",
                     "percent_off",
-                    ("valid_from", "valid_to"),
+                    "valid_from",
+                    "valid_to",
                     "weekdays",
                 ]
             },
@@ -75,12 +76,6 @@ class DealAdmin(ContentAdmin, DealImportAdmin):
         ("Text", {"fields": ["title", "terms", "original_language"]}),
         ("Publication", {"fields": ["is_published", "published_at"]}),
     )
-    conditional_fields = {
-        "kind": "!offer_type",
-        "buy_quantity": f"offer_type == '{OfferType.BUY_GET}'",
-        "free_quantity": f"offer_type == '{OfferType.BUY_GET}'",
-        "percent_off": f"offer_type && offer_type != '{OfferType.BUY_GET}'",
-    }
 
     class Media:
         css = {"all": ["deals/admin.css"]}

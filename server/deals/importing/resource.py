@@ -8,6 +8,7 @@ from typing import Any
 import tablib
 from django.core.exceptions import ValidationError
 from import_export.fields import Field
+from import_export.instance_loaders import BaseInstanceLoader
 from import_export.resources import Resource
 
 from core.dates import parse_date
@@ -37,6 +38,7 @@ class DealResource(Resource):
     valid_to = ParsedField("valid_to", parse_date)
 
     class Meta:
+        instance_loader_class = BaseInstanceLoader
         skip_html_diff = True
         skip_unchanged = True
         store_instance = True

@@ -38,6 +38,18 @@
   gap: 8px 20px;
 }
 
+/*
+ * Shows the fields of the selected offer type, and any field with an error. django-unfold's
+ * `conditional_fields` would bind the 12 inputs of a translated field to one value.
+ */
+form:has(#id_offer_type [value='']:not(:checked)) .field-kind,
+form:has(#id_offer_type :checked:not([value='buyGet']))
+  :is(.field-buy_quantity, .field-free_quantity):not(:has([aria-invalid])),
+form:has(#id_offer_type :checked:is([value=''], [value='buyGet']))
+  .field-percent_off:not(:has([aria-invalid])) {
+  display: none;
+}
+
 .deal-template {
   margin-top: 32px;
 }
