@@ -29,7 +29,11 @@ class TranslatedField(models.JSONField):
     def formfield(self, *args: Any, **kwargs: Any) -> forms.Field | None:
         # JSONField.formfield would add the `encoder` and `decoder` arguments.
         return models.Field.formfield(
-            self, form_class=TranslationsFormField, is_multiline=self.is_multiline, **kwargs
+            self,
+            form_class=TranslationsFormField,
+            is_multiline=self.is_multiline,
+            show_hidden_initial=False,
+            **kwargs,
         )
 
     def validate(self, value: Any, model_instance: models.Model | None) -> None:

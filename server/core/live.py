@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from typing import Any
 
 from asgiref.sync import async_to_sync
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
@@ -18,6 +19,13 @@ BROADCAST_TIMEOUT_SECONDS = 2
 
 class LiveUpdatesConsumer(AsyncJsonWebsocketConsumer):
     groups = [GROUP_NAME]
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError as error:
+            logger.warning("Closing a WebSocket because Redis is unreachable: %s", error)
+            await send({"type": "websocket.close"})
 
     async def receive(self, *args: object, **kwargs: object) -> None:
         """Ignore client frames: the protocol is one-way."""

@@ -1,7 +1,6 @@
 """Server processes on loopback with the production settings, for tests and benchmarks."""
 
 import os
-import secrets
 import socket
 import subprocess
 import sys
@@ -11,6 +10,8 @@ from contextlib import AbstractContextManager, contextmanager
 from pathlib import Path
 from urllib.parse import urlsplit
 
+import httpx
+from django.conf import settings
 from django.db import connection
 
 from config.environment import BASE_DIR
@@ -44,7 +45,8 @@ def build_production_environment(*, redis_url: str, data_directory: Path) -> dic
         "DJANGO_SETTINGS_MODULE": "config.settings",
         "DATABASE_URL": f"{url.scheme}://{url.netloc}/{database_name}?{url.query}",
         "REDIS_URL": redis_url,
-        "SECRET_KEY": secrets.token_urlsafe(50),
+        # The servers accept the sessions and tokens that this process creates.
+        "SECRET_KEY": settings.SECRET_KEY,
         "PUBLIC_URL": PUBLIC_URL,
         "EMAIL_URL": "consolemail://",
         "DEFAULT_FROM_EMAIL": "onglai@example.com",
@@ -90,6 +92,11 @@ def run_daphne(environment: Mapping[str, str], log_path: Path) -> AbstractContex
     arguments = [f"--bind={LOOPBACK_HOST}", f"--port={port}", "config.asgi:application"]
     command = [sys.executable, "-m", "daphne", *arguments]
     return run_server(command, port=port, log_path=log_path, environment=environment)
+
+
+def build_http_client(port: int) -> httpx.Client:
+    base_url = f"http://{LOOPBACK_HOST}:{port}"
+    return httpx.Client(base_url=base_url, headers=PROXY_HEADERS, timeout=60, trust_env=False)
 
 
 def _is_port_open(port: int) -> bool:

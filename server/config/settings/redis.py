@@ -1,5 +1,7 @@
 """The cache, the channel layer and Celery, which share one Redis database."""
 
+from redis import ConnectionError as RedisConnectionError
+
 from config.environment import env
 from config.settings.accounts import ACCOUNTS_BEAT_SCHEDULE
 from config.settings.base import DATABASES, TIME_ZONE
@@ -28,7 +30,14 @@ CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS}],
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+                    # Reconnects once when Redis has restarted under an idle connection.
+                    "retry_on_error": [RedisConnectionError],
+                },
+            ],
             "prefix": REDIS_KEY_PREFIX,
         },
     },
