@@ -36,7 +36,7 @@ interface Header {
 
 const COLUMN_NAMES = Object.keys(COLUMN_TITLE_PATTERNS) as ColumnName[];
 /** The columns that may contain an unquoted delimiter, the most likely first. */
-const TEXT_COLUMN_NAMES = ['itemName', 'store', 'address'] as const;
+const TEXT_COLUMN_NAMES = ['itemName', 'address', 'store'] as const;
 const NUMERIC_COLUMN_NAMES = ['amount', 'quantity', 'itemAmount'] as const;
 const DELIMITER_PATTERN = /發票號碼[ "]{0,9}([,;|\t])|([,;|\t])[ "]{0,9}發票號碼/;
 
