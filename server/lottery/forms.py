@@ -13,6 +13,7 @@ from unfold.widgets import (
 )
 
 from core.admin.file_import import FileImportForm
+from core.date_forms import TaiwanDateField
 from lottery.ministry_feed import split_numbers
 from lottery.models import CloudPrizeList, WinningPeriod
 from lottery.models.winning_periods import FIRST_NUMBER_COUNT
@@ -30,7 +31,7 @@ DATE_FIELD_NAMES = ["draw_date", "claim_start", "claim_end"]
 SELECTABLE_PERIOD_COUNT = 60
 
 
-class NumberField(forms.CharField):
+class NumberField(forms.Field):
     """Digits as text, which keeps leading zeros. Full-width digits become ASCII."""
 
     widget = UnfoldAdminTextInputWidget({"autocomplete": "off", "class": "winning-number"})
@@ -88,6 +89,7 @@ class WinningPeriodForm(forms.ModelForm):  # type: ignore[type-arg]
     class Meta:
         model = WinningPeriod
         fields = ["period_id", *NUMBER_FIELD_NAMES, *DATE_FIELD_NAMES, "is_published"]
+        field_classes = dict.fromkeys(DATE_FIELD_NAMES, TaiwanDateField)
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)

@@ -7,8 +7,9 @@ from datetime import date, timedelta
 
 from dateutil.relativedelta import relativedelta
 
+from core.dates import ROC_YEAR_OFFSET
+
 PERIOD_ID_PATTERN = r"^20[0-9]{2}-(01|03|05|07|09|11)$"
-ROC_YEAR_OFFSET = 1911
 DRAW_DAY = 25
 
 _ROC_PERIOD_PATTERN = re.compile(r"(?<!\d)(\d{3}) ?年 ?(\d{1,2}) ?月? ?[-~、至] ?(\d{1,2}) ?月")
