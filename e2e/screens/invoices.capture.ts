@@ -26,7 +26,9 @@ test('paper invoices', async ({ app, page, t, captureScreen }) => {
   await app.getField(t('invoiceForm.total')).fill('12.5');
   await app.getButton(t('common.save')).click();
   await captureScreen('invoice-form-errors');
-  for (const invoice of INVOICES) await typeInvoice(app, invoice);
+  for (const invoice of INVOICES) {
+    await typeInvoice(app, invoice);
+  }
   await captureScreen('invoice-form-saved');
   await app.getButton(t('common.done')).click();
   await captureScreen('invoice-home');

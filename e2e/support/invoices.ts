@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { formatReceiptPeriod } from '../../src/domain/period';
 import type { AppDriver } from './AppDriver';
+import { formatReceiptPeriod } from '../../src/domain/period';
 
 interface TypedInvoice {
   number: string;
@@ -18,8 +18,12 @@ export async function typeInvoice(
   const { page, t } = app;
   await app.getField(t('invoiceForm.number')).fill(number);
   await page.getByRole('radio', { name: formatReceiptPeriod(periodId) }).click();
-  if (store) await app.getField(t('invoiceForm.store')).fill(store);
-  if (totalTwd !== undefined) await app.getField(t('invoiceForm.total')).fill(String(totalTwd));
+  if (store) {
+    await app.getField(t('invoiceForm.store')).fill(store);
+  }
+  if (totalTwd !== undefined) {
+    await app.getField(t('invoiceForm.total')).fill(String(totalTwd));
+  }
   await app.getButton(t('common.save')).click();
   await expect(app.getField(t('invoiceForm.number'))).toBeEmpty();
 }
@@ -27,7 +31,9 @@ export async function typeInvoice(
 /** Starts and ends on Invoices home. */
 export async function addInvoices(app: AppDriver, periodId: string, numbers: string[]) {
   await app.getButton(app.t('invoicesHome.typeIn')).click();
-  for (const number of numbers) await typeInvoice(app, { number, periodId });
+  for (const number of numbers) {
+    await typeInvoice(app, { number, periodId });
+  }
   await app.getButton(app.t('common.done')).click();
 }
 

@@ -25,5 +25,7 @@ export async function deleteCarrierRow(executor: Executor, id: string): Promise<
 
 export async function replaceCarriers(executor: Executor, rows: Carrier[]): Promise<void> {
   await executor.delete(carriers);
-  if (rows.length > 0) await executor.insert(carriers).values(rows);
+  if (rows.length > 0) {
+    await executor.insert(carriers).values(rows);
+  }
 }

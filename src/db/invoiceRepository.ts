@@ -94,7 +94,9 @@ export async function listInvoices(executor: Executor): Promise<Invoice[]> {
 }
 
 export async function insertInvoiceRows(executor: Executor, rows: Invoice[]): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) await executor.insert(invoices).values(batch);
+  for (const batch of splitIntoBatches(rows)) {
+    await executor.insert(invoices).values(batch);
+  }
 }
 
 export async function updateInvoiceRow(executor: Executor, invoice: Invoice): Promise<void> {

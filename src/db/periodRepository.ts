@@ -12,7 +12,9 @@ export async function listStoredPeriods(executor: Executor): Promise<WinningPeri
 
 export async function replacePeriods(executor: Executor, rows: WinningPeriod[]): Promise<void> {
   await executor.delete(periods);
-  for (const batch of splitIntoBatches(rows)) await executor.insert(periods).values(batch);
+  for (const batch of splitIntoBatches(rows)) {
+    await executor.insert(periods).values(batch);
+  }
 }
 
 export async function setPeriodsFetchedAt(executor: Executor, fetchedAt: string): Promise<void> {

@@ -39,5 +39,7 @@ export async function supersedeTombstones(
 
 export async function replaceTombstones(executor: Executor, rows: Tombstone[]): Promise<void> {
   await executor.delete(tombstones);
-  for (const batch of splitIntoBatches(rows)) await executor.insert(tombstones).values(batch);
+  for (const batch of splitIntoBatches(rows)) {
+    await executor.insert(tombstones).values(batch);
+  }
 }

@@ -15,7 +15,9 @@ const VENUE_LIMITS: { venue: ClaimVenue; maxAmountTwd: number }[] = [
 
 /** `today` is the date in Taiwan. `claimStart` and `claimEnd` are both inclusive. */
 export function getClaimWindowState(schedule: PeriodSchedule, today: string): ClaimWindowState {
-  if (today < schedule.claimStart) return 'notOpen';
+  if (today < schedule.claimStart) {
+    return 'notOpen';
+  }
   return today > schedule.claimEnd ? 'closed' : 'open';
 }
 

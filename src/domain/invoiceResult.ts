@@ -56,8 +56,12 @@ export function getInvoiceResult(
   period: WinningPeriod | undefined,
   cloudOutcome: CloudPrizeOutcome | null,
 ): InvoiceResult {
-  if (!invoice.isPrizeEligible) return { status: 'ineligible', reason: invoice.ineligibleReason };
-  if (!period) return { status: 'pending' };
+  if (!invoice.isPrizeEligible) {
+    return { status: 'ineligible', reason: invoice.ineligibleReason };
+  }
+  if (!period) {
+    return { status: 'pending' };
+  }
 
   const isCloudChecked =
     invoice.isCloudInvoice &&

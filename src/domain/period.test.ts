@@ -1,5 +1,6 @@
-import { setUpDeviceTimeZone } from '@test/timeZone';
 import * as fc from 'fast-check';
+
+import { setUpDeviceTimeZone } from '@test/timeZone';
 
 import {
   formatReceiptPeriod,

@@ -28,8 +28,12 @@ export function selectUnclaimedWins(wins: readonly Win[]): Win[] {
 }
 
 export function getPeriodStatus(summary: PeriodSummary): PeriodStatus {
-  if (!summary.hasWinningNumbers) return 'pending';
-  if (summary.unclaimedTwd > 0) return 'unclaimed';
+  if (!summary.hasWinningNumbers) {
+    return 'pending';
+  }
+  if (summary.unclaimedTwd > 0) {
+    return 'unclaimed';
+  }
   if (summary.wins.length > 0) {
     return selectUnclaimedWins(summary.wins).length > 0 ? 'expired' : 'claimed';
   }

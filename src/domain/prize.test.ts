@@ -1,5 +1,6 @@
-import { buildPeriod } from '@test/factories/period';
 import * as fc from 'fast-check';
+
+import { buildPeriod } from '@test/factories/period';
 
 import { calculateNetPayout, listWinningSuffixes, matchPrize } from './prize';
 

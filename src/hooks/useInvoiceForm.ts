@@ -24,7 +24,7 @@ export interface InvoiceFormState {
   hasUnsavedInput: boolean;
   isInvalid(name: FieldName): boolean;
   setValues(changes: Partial<InvoiceFormValues>): void;
-  submitForm(): void;
+  submitForm(): Promise<void>;
 }
 
 const EMPTY_PURCHASE = { number: '', date: null, store: '', totalTwd: '' };
@@ -53,14 +53,18 @@ export function useInvoiceForm({
       runWrite(async () => {
         try {
           onSaved(await saveInvoice(invoiceFormSchema.parse(value), invoice?.id));
-          if (!invoice) formApi.reset({ ...value, ...EMPTY_PURCHASE }, { keepDefaultValues: true });
+          if (!invoice) {
+            formApi.reset({ ...value, ...EMPTY_PURCHASE }, { keepDefaultValues: true });
+          }
         } catch (error) {
-          if (!(error instanceof RecordRuleError)) throw error;
+          if (!(error instanceof RecordRuleError)) {
+            throw error;
+          }
           setDuplicateValues(value);
         }
       }),
   });
-  const { values, errorMap, isDefaultValue, isSubmitting } = useStore(form.store, (state) => state);
+  const { values, isDefaultValue, isSubmitting } = useStore(form.store, (state) => state);
 
   return {
     values,
@@ -70,11 +74,12 @@ export function useInvoiceForm({
     hasUnsavedInput: invoice
       ? !isDefaultValue
       : Boolean(values.number || values.store || values.totalTwd),
-    isInvalid: (name) => errorMap.onDynamic?.[name] !== undefined,
+    isInvalid: (name) => form.state.errorMap.onDynamic?.[name] !== undefined,
     setValues(changes) {
-      for (const [name, value] of Object.entries(changes))
+      for (const [name, value] of Object.entries(changes)) {
         form.setFieldValue(name as FieldName, value);
+      }
     },
-    submitForm: () => void form.handleSubmit(),
+    submitForm: () => form.handleSubmit(),
   };
 }

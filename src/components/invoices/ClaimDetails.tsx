@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner, Card } from '@/components/ui';
 import type { ClaimState } from '@/domain/claim';
@@ -8,9 +9,11 @@ import type { PeriodSchedule } from '@/domain/period';
 
 import { ClaimGuide } from './ClaimGuide';
 import { ClaimVenues } from './ClaimVenues';
-import { InvoiceOverview } from './InvoiceOverview';
-import { PayoutCard } from './PayoutCard';
+import { CloudUncheckedBanner } from './CloudUncheckedBanner';
+import { InvoiceNumber } from './InvoiceNumber';
+import { PayoutRows } from './PayoutRows';
 import { PrizeCard } from './PrizeCard';
+import { PurchaseCaption } from './PurchaseCaption';
 
 interface ClaimDetailsProps {
   win: Win;
@@ -20,7 +23,8 @@ interface ClaimDetailsProps {
 
 export function ClaimDetails({ win, schedule, claimState }: ClaimDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const { prize, amountTwd } = win.result;
+  const { prize, amountTwd, isCloudUnchecked } = win.result;
+  const isClaimable = claimState === 'notOpen' || claimState === 'open';
 
   return (
     <>
@@ -31,11 +35,15 @@ export function ClaimDetails({ win, schedule, claimState }: ClaimDetailsProps): 
         schedule={schedule}
       />
       <Card>
-        <InvoiceOverview {...win} />
+        <View>
+          <InvoiceNumber number={win.invoice.number} result={win.result} variant="subtitle" />
+          <PurchaseCaption invoice={win.invoice} />
+        </View>
+        {isClaimable && <PayoutRows amountTwd={amountTwd} />}
       </Card>
-      {(claimState === 'notOpen' || claimState === 'open') && (
+      {isClaimable && (
         <>
-          <PayoutCard amountTwd={amountTwd} />
+          {isCloudUnchecked && <CloudUncheckedBanner />}
           <ClaimGuide wins={[win]} schedule={schedule} />
           <ClaimVenues amountTwd={amountTwd} />
           <Banner icon="warning-outline" tone="prize" message={t('claim.fraudWarning')} />

@@ -36,10 +36,12 @@ export function InvoiceForm({ initialInvoice, initialPeriodId }: InvoiceFormProp
   const [lastSavedId] = savedIds;
   const duplicateError = form.isDuplicate ? t('invoiceForm.duplicateError') : undefined;
 
-  function handleSave(): void {
-    form.submitForm();
-    // Scrolls to the result or the error, and keeps the keyboard open for the next number.
-    if (!invoice) numberInputRef.current?.focus();
+  async function handleSave(): Promise<void> {
+    await form.submitForm();
+    // Focusing scrolls to the top, where the result and all errors but that of the total appear.
+    if (!invoice && !form.isInvalid('totalTwd')) {
+      numberInputRef.current?.focus();
+    }
   }
 
   const header = (

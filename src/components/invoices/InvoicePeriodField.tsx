@@ -20,7 +20,9 @@ export function InvoicePeriodField({ form }: InvoicePeriodFieldProps): ReactElem
   const periodIds = listSelectablePeriodIds(useToday(), periodId ? [periodId] : []);
 
   function selectPeriod(selectedId: string): void {
-    if (selectedId !== periodId) form.setValues({ periodId: selectedId, date: null });
+    if (selectedId !== periodId) {
+      form.setValues({ periodId: selectedId, date: null });
+    }
   }
 
   return (

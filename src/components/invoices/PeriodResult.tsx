@@ -9,6 +9,7 @@ import { AddInvoiceButtons } from './AddInvoiceButtons';
 import { CloudUncheckedBanner } from './CloudUncheckedBanner';
 import { InvoiceQueryFallback } from './InvoiceQueryFallback';
 import { PendingDrawCard } from './PendingDrawCard';
+import { PeriodSummaryRow } from './PeriodSummaryRow';
 import { PeriodWins } from './PeriodWins';
 
 interface PeriodResultProps {
@@ -26,7 +27,16 @@ export function PeriodResult({ periodId }: PeriodResultProps): ReactElement {
     return <InvoiceQueryFallback query={query} />;
   }
   if (!summary.hasWinningNumbers) {
-    return <PendingDrawCard drawDate={summary.schedule.drawDate} />;
+    return (
+      <>
+        <PendingDrawCard drawDate={summary.schedule.drawDate} />
+        {summary.invoiceCount > 0 && (
+          <Card isList>
+            <PeriodSummaryRow summary={summary} />
+          </Card>
+        )}
+      </>
+    );
   }
   if (summary.wins.length > 0) {
     return <PeriodWins summary={summary} />;

@@ -1,13 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
 import type { ClaimState } from '@/domain/claim';
 import type { PeriodSchedule } from '@/domain/period';
 import { useFormatters } from '@/hooks/useFormatters';
-import { colors, gradients, radii, spacing } from '@/theme';
+import { colors, gradients, iconSizes, radii, spacing } from '@/theme';
 
 import { ClaimDeadline } from './ClaimDeadline';
 
@@ -20,6 +20,10 @@ const APPEARANCES = {
   claimed: { fill: PLAIN_FILL, color: 'success', icon: 'checkmark-circle' },
   closed: { fill: PLAIN_FILL, color: 'textMuted', icon: 'hourglass-outline' },
 } as const;
+
+/** The average width of a character in the display variant, and the width of the rest of a row. */
+const DISPLAY_CHARACTER_WIDTH = 21;
+const RESERVED_WIDTH = 2 * (spacing.gutter + spacing.card) + iconSizes.illustration + spacing.tiny;
 
 interface PrizeCardProps {
   title: string;
@@ -39,7 +43,11 @@ export function PrizeCard({
 }: PrizeCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
   const { fill, color, icon } = APPEARANCES[claimState];
+  const headline = claimState === 'closed' ? t('result.expired') : formatMoney(amountTwd);
+  const isHeadlineLong =
+    headline.length * DISPLAY_CHARACTER_WIDTH * fontScale > width - RESERVED_WIDTH;
 
   return (
     <LinearGradient accessible colors={fill} start={[0, 0]} end={[1, 1]} style={styles.card}>
@@ -47,8 +55,8 @@ export function PrizeCard({
         <Text font="bold" color={color}>
           {title}
         </Text>
-        <Text variant="display" font="bold" color={color}>
-          {claimState === 'closed' ? t('result.expired') : formatMoney(amountTwd)}
+        <Text variant={isHeadlineLong ? 'title' : 'display'} font="bold" color={color}>
+          {headline}
         </Text>
         {unclaimedTwd > 0 && unclaimedTwd < amountTwd && (
           <Text variant="caption" font="bold" color={color}>

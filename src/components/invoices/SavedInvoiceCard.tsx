@@ -28,7 +28,9 @@ export function SavedInvoiceCard({
   useAnnouncement(message);
 
   useEffect(() => {
-    if (wonInvoiceId) haptics.notifySuccess();
+    if (wonInvoiceId) {
+      haptics.notifySuccess();
+    }
   }, [haptics, wonInvoiceId]);
 
   if (!entry) {

@@ -10,6 +10,7 @@ import { spacing } from '@/theme';
 
 import { ClaimButton } from './ClaimButton';
 import { InvoiceNumber } from './InvoiceNumber';
+import { InvoiceRowLayout } from './InvoiceRowLayout';
 import { PrizeLabel } from './PrizeLabel';
 import { ResultBadge } from './ResultBadge';
 
@@ -19,7 +20,15 @@ export function WinRow({ invoice, result }: Win): ReactElement {
   const claimState = useClaimState({ invoice, result });
 
   return (
-    <View style={styles.row}>
+    <InvoiceRowLayout
+      trailing={
+        claimState === 'closed' ? (
+          <ResultBadge invoice={invoice} result={result} />
+        ) : (
+          <ClaimButton invoice={invoice} isCompact />
+        )
+      }
+    >
       <Touchable
         onPress={() => navigation.navigate('Claim', { invoiceId: invoice.id })}
         style={styles.link}
@@ -35,17 +44,11 @@ export function WinRow({ invoice, result }: Win): ReactElement {
           </Text>
         )}
       </Touchable>
-      {claimState === 'closed' ? (
-        <ResultBadge invoice={invoice} result={result} />
-      ) : (
-        <ClaimButton invoice={invoice} isCompact />
-      )}
-    </View>
+    </InvoiceRowLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
-  link: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  link: { justifyContent: 'center' },
   number: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
 });

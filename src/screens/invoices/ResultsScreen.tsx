@@ -13,7 +13,6 @@ import {
   findPeriod,
   formatReceiptPeriod,
   getNextDrawPeriodId,
-  periodIdSchema,
   shiftPeriodId,
 } from '@/domain/period';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -29,8 +28,7 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
   const today = useToday();
 
   const latestPeriodId = periods[0]?.periodId ?? shiftPeriodId(getNextDrawPeriodId(today), -1);
-  // A deep link can carry any string as `periodId`.
-  const periodId = periodIdSchema.safeParse(route.params?.periodId).data ?? latestPeriodId;
+  const periodId = route.params?.periodId ?? latestPeriodId;
   const period = findPeriod(periods, periodId);
 
   useEffect(() => {

@@ -1,10 +1,9 @@
+import { listInvoices } from '@/db/invoiceRepository';
+import { listTombstones } from '@/db/tombstoneRepository';
 import { createTestApp } from '@test/createTestApp';
 import { buildCarrier } from '@test/factories/carrier';
 import { buildInvoice } from '@test/factories/invoice';
 import { createSeededApp } from '@test/seedRecords';
-
-import { listInvoices } from '@/db/invoiceRepository';
-import { listTombstones } from '@/db/tombstoneRepository';
 
 const PHONE = buildCarrier();
 const WORK = buildCarrier({ label: 'Work', code: '/WORK123', isDefault: false });

@@ -31,7 +31,9 @@ function addTombstone(executor: Executor, { id, code }: Carrier, deletedAt: stri
 async function setDefaultCarrier(executor: Executor, id: string | undefined): Promise<void> {
   for (const carrier of await listCarriers(executor)) {
     const isDefault = carrier.id === id;
-    if (carrier.isDefault === isDefault) continue;
+    if (carrier.isDefault === isDefault) {
+      continue;
+    }
     const updatedAt = getNextTimestamp(new Date(), [carrier.updatedAt]);
     await upsertCarrier(executor, { ...carrier, isDefault, updatedAt });
   }
@@ -52,7 +54,9 @@ async function writeCarrier(executor: Executor, input: CarrierInput): Promise<vo
   const savedAt = await supersedeTombstones(executor, 'carrier', [code]);
   const updatedAt = getNextTimestamp(new Date(savedAt), previous ? [previous.updatedAt] : []);
   const { id, createdAt } = previous ?? { id: randomUUID(), createdAt: updatedAt };
-  if (previous && previous.code !== code) await addTombstone(executor, previous, updatedAt);
+  if (previous && previous.code !== code) {
+    await addTombstone(executor, previous, updatedAt);
+  }
   await upsertCarrier(executor, carrierSchema.parse({ ...input, id, createdAt, updatedAt }));
   await setDefaultCarrier(executor, input.isDefault ? id : (others[0]?.id ?? id));
 }
@@ -60,7 +64,9 @@ async function writeCarrier(executor: Executor, input: CarrierInput): Promise<vo
 async function removeCarrier(executor: Executor, id: string): Promise<void> {
   const carriers = await listCarriers(executor);
   const carrier = carriers.find((candidate) => candidate.id === id);
-  if (!carrier) return;
+  if (!carrier) {
+    return;
+  }
   await detachCarrier(executor, id);
   await deleteCarrierRow(executor, id);
   await addTombstone(executor, carrier, getNextTimestamp(new Date(), [carrier.updatedAt]));

@@ -1,10 +1,9 @@
+import { listInvoices } from '@/db/invoiceRepository';
+import { listTombstones } from '@/db/tombstoneRepository';
 import { setClock } from '@test/clock';
 import { buildCarrier } from '@test/factories/carrier';
 import { buildInvoice } from '@test/factories/invoice';
 import { createSeededApp } from '@test/seedRecords';
-
-import { listInvoices } from '@/db/invoiceRepository';
-import { listTombstones } from '@/db/tombstoneRepository';
 
 const INVOICE = buildInvoice({ claimedAt: '2026-12-10T00:00:00.000Z' });
 

@@ -31,7 +31,9 @@ async function writeTypedInvoice(
     const message = `Invoice ${getInvoiceKey(draft)} is already stored`;
     throw new RecordRuleError('duplicateInvoiceNumber', message);
   }
-  if (!previous) return insertInvoice(executor, draft);
+  if (!previous) {
+    return insertInvoice(executor, draft);
+  }
   // The claimed mark belongs to the prize of the previous number.
   const claimedAt = getInvoiceKey(draft) === getInvoiceKey(previous) ? previous.claimedAt : null;
   return updateInvoice(executor, previous, { ...draft, claimedAt });
@@ -53,18 +55,24 @@ export function createInvoiceCommands(
     deleteInvoice: (id) =>
       writeInvoices(async (executor) => {
         const row = await findInvoiceById(executor, id);
-        if (row) await removeInvoice(executor, row.invoice);
+        if (row) {
+          await removeInvoice(executor, row.invoice);
+        }
       }),
     restoreInvoice: (invoice) =>
       writeInvoices(async (executor) => {
-        if (await findInvoiceByKey(executor, invoice)) return;
+        if (await findInvoiceByKey(executor, invoice)) {
+          return;
+        }
         const carrier = (await listCarriers(executor)).find(({ id }) => id === invoice.carrierId);
         await insertInvoice(executor, { ...invoice, carrierId: carrier?.id ?? null });
       }),
     setInvoiceClaimed: (id, isClaimed) =>
       writeInvoices(async (executor) => {
         const row = await findInvoiceById(executor, id);
-        if (!row) throw new Error(`No invoice has id ${id}`);
+        if (!row) {
+          throw new Error(`No invoice has id ${id}`);
+        }
         const claimedAt = isClaimed ? new Date().toISOString() : null;
         await updateInvoice(executor, row.invoice, { claimedAt });
       }),

@@ -1,9 +1,8 @@
+import { isWin } from '@/domain/invoiceResult';
 import { createTestApp } from '@test/createTestApp';
 import { buildInvoice, buildInvoices } from '@test/factories/invoice';
 import { buildPeriod } from '@test/factories/period';
 import { createSeededApp } from '@test/seedRecords';
-
-import { isWin } from '@/domain/invoiceResult';
 
 test('launch reads no invoice', async () => {
   const { adapters } = await createSeededApp({ invoices: buildInvoices(10) });

@@ -45,7 +45,9 @@ export async function updateInvoice(
     : new Date();
   const updatedAt = getNextTimestamp(savedAt, [previous.updatedAt]);
   const invoice = { ...previous, ...changes, updatedAt };
-  if (hasKeyChanged) await addTombstone(executor, previous, updatedAt);
+  if (hasKeyChanged) {
+    await addTombstone(executor, previous, updatedAt);
+  }
   await updateInvoiceRow(executor, invoice);
   return invoice;
 }

@@ -83,3 +83,18 @@ test('concurrent calls share one request', async () => {
 
   expect(server.listRequests('GET /periods')).toHaveLength(1);
 });
+
+test('a call made during a request receives a correction published meanwhile', async () => {
+  const app = await createTestApp();
+  let laterRefresh;
+  app.server.setHandler('GET /periods', () => {
+    publishPeriods(app, [buildPeriod({ grand: '12345678' })]);
+    laterRefresh = app.services.refreshPeriods();
+    return { body: [buildPeriod()] };
+  });
+
+  await app.services.refreshPeriods();
+  await laterRefresh;
+
+  expect(app.services.recordsStore.getState().periods).toMatchObject([{ grand: '12345678' }]);
+});

@@ -5,17 +5,22 @@ import { listPeriods } from '@/api/generated';
 import { readValue, writeValue } from '@/db/keyValueRepository';
 import { listStoredPeriods, replacePeriods, setPeriodsFetchedAt } from '@/db/periodRepository';
 import { winningPeriodSchema } from '@/domain/period';
+import { createTaskQueue } from '@/domain/taskQueue';
 import type { CoreServices } from '@/services/coreServices';
 import { invalidateResults, type RecordsStore } from '@/stores/recordsStore';
 
 const ETAG_KEY = 'periodsEtag';
 
-/** Creates `refreshPeriods`. Concurrent calls share one request. */
+/**
+ * Creates `refreshPeriods`. The calls made during a request share one further request, because
+ * the response in flight may predate the change that caused them.
+ */
 export function createPeriodRefresh(
   { database, apiClient }: Pick<CoreServices, 'database' | 'apiClient'>,
   recordsStore: RecordsStore,
 ): () => Promise<void> {
-  let activeRefresh: Promise<void> | null = null;
+  const enqueueTask = createTaskQueue();
+  let queuedRefresh: Promise<void> | null = null;
 
   async function syncPeriods(): Promise<void> {
     const etag = await database.read((executor) => readValue(executor, ETAG_KEY, z.string()));
@@ -34,15 +39,16 @@ export function createPeriodRefresh(
       return listStoredPeriods(executor);
     });
     recordsStore.setState({ periods, periodRefreshStatus: 'succeeded' });
-    if (response) invalidateResults(recordsStore);
+    if (response) {
+      invalidateResults(recordsStore);
+    }
   }
 
   return () => {
-    activeRefresh ??= syncPeriods()
-      .catch(() => recordsStore.setState({ periodRefreshStatus: 'failed' }))
-      .finally(() => {
-        activeRefresh = null;
-      });
-    return activeRefresh;
+    queuedRefresh ??= enqueueTask(() => {
+      queuedRefresh = null;
+      return syncPeriods().catch(() => recordsStore.setState({ periodRefreshStatus: 'failed' }));
+    });
+    return queuedRefresh;
   };
 }

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { calculateNetPayout } from '@/domain/prize';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { ValueRow } from './ValueRow';
 
-interface PayoutCardProps {
+interface PayoutRowsProps {
   amountTwd: number;
 }
 
-export function PayoutCard({ amountTwd }: PayoutCardProps): ReactElement {
+export function PayoutRows({ amountTwd }: PayoutRowsProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const payoutTwd = calculateNetPayout(amountTwd);
 
   return (
-    <Card>
+    <>
       <ValueRow label={t('claim.tax')}>
         <Text>{formatMoney(amountTwd - payoutTwd)}</Text>
       </ValueRow>
@@ -26,6 +26,6 @@ export function PayoutCard({ amountTwd }: PayoutCardProps): ReactElement {
           {formatMoney(payoutTwd)}
         </Text>
       </ValueRow>
-    </Card>
+    </>
   );
 }
