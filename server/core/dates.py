@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from functools import lru_cache
 
 from dateutil import parser
@@ -24,6 +24,19 @@ CHINESE_WEEKDAY_PATTERN = re.compile(
 )
 CHINESE_TIME_PATTERN = re.compile(r"(上午|下午)\s*([\d:]+)")
 MERIDIEMS = {"上午": "AM", "下午": "PM"}
+# dateutil would invert the sign of "GMT+8".
+OFFSET_PREFIX_PATTERN = re.compile(r"(?:GMT|UTC)(?=[+-])")
+# The zone names of RFC 822, except that Taiwanese servers mean their own zone by CST.
+UTC_OFFSET_HOURS = {
+    "CST": 8,
+    "EDT": -4,
+    "EST": -5,
+    "CDT": -5,
+    "MDT": -6,
+    "MST": -7,
+    "PDT": -7,
+    "PST": -8,
+}
 
 
 def parse_date(text: str) -> date:
@@ -52,7 +65,7 @@ def parse_datetime(text: str) -> datetime:
             normalized_text, is_day_first=not is_year_first, default_number=3
         )
         is_ambiguous = value.timestamp() != alternative.timestamp()
-    except (ValueError, ArithmeticError) as error:
+    except (ValueError, KeyError, ArithmeticError) as error:
         raise invalid_date_error from error
     if value.year not in SUPPORTED_YEARS:
         raise invalid_date_error
@@ -65,6 +78,7 @@ def _normalize_date_text(text: str) -> str:
     """Convert Chinese notation and a leading ROC date into what dateutil reads."""
     text = CHINESE_WEEKDAY_PATTERN.sub(" ", unicodedata.normalize("NFKC", text)).strip()
     text = CHINESE_TIME_PATTERN.sub(lambda match: f"{match[2]} {MERIDIEMS[match[1]]}", text)
+    text = OFFSET_PREFIX_PATTERN.sub("", text)
     for pattern in YEAR_FIRST_PATTERNS:
         if match := pattern.match(text):
             year, month, day = map(int, match.groups())
@@ -74,6 +88,9 @@ def _normalize_date_text(text: str) -> str:
 
 
 def _parse_with_default(text: str, *, is_day_first: bool, default_number: int) -> datetime:
-    taiwan = timezone.get_default_timezone()
-    default = datetime(1, default_number, default_number, tzinfo=taiwan)
-    return parser.parse(text, default=default, dayfirst=is_day_first, tzinfos={"CST": taiwan})
+    default = datetime(1, default_number, default_number, tzinfo=UTC)
+    return parser.parse(text, default=default, dayfirst=is_day_first, tzinfos=_get_offset_seconds)
+
+
+def _get_offset_seconds(zone_name: str | None, offset_seconds: int | None) -> int:
+    return UTC_OFFSET_HOURS[zone_name or "CST"] * 3600 if offset_seconds is None else offset_seconds

@@ -21,7 +21,7 @@ def normalize_search_text(text: str) -> str:
     return unicodedata.normalize("NFC", LATIN_DIACRITICS_PATTERN.sub("", decomposed_text))
 
 
-class SearchIndexField(models.JSONField):  # type: ignore[type-arg]
+class SearchIndexField(models.JSONField):
     """The normalized `instance.get_searchable_text(language)` by language, set on every save.
 
     English is always present. A language whose reader sees the same text is omitted.

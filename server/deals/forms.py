@@ -65,7 +65,7 @@ class DealImportForm(FileImportForm):
     )
 
 
-def _read_upload(upload: UploadedFile) -> bytes:
+def _read_upload(upload: "UploadedFile[bytes]") -> bytes:
     """Read enough of `upload` for `decode_image` to accept it or refuse its size."""
     upload.seek(0)
-    return bytes(upload.read(MAX_IMAGE_MEGABYTES * BYTES_PER_MEGABYTE + 1))
+    return upload.read(MAX_IMAGE_MEGABYTES * BYTES_PER_MEGABYTE + 1)

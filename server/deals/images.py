@@ -48,8 +48,8 @@ def attach_image(*, deal: Deal, data: bytes) -> None:
 
     The names derive from `data`, so the content of a URL never changes.
     """
-    digest = hashlib.sha256(data).hexdigest()[:24]
-    image_name, thumbnail_name = f"deals/{digest}.webp", f"deals/{digest}-thumbnail.webp"
+    digest = hashlib.sha256(data).hexdigest()[:16]
+    image_name, thumbnail_name = f"deals/{digest}.webp", f"deals/{digest}-small.webp"
     if not (default_storage.exists(image_name) and default_storage.exists(thumbnail_name)):
         image = decode_image(data)
         image_name = _store_webp(image_name, image)

@@ -105,7 +105,7 @@ class Deal(ContentModel):
     image = models.ImageField(blank=True)
     thumbnail = models.ImageField(blank=True, editable=False)
 
-    objects = DealQuerySet.as_manager()
+    objects = DealQuerySet.as_manager()  # type: ignore[misc]
 
     class Meta(ContentModel.Meta):
         constraints = [

@@ -28,6 +28,8 @@ TRUNCATION_MESSAGES = {
     expat_errors.XML_ERROR_UNCLOSED_TOKEN,
 }
 HTML_TAG_PATTERN = re.compile(r"</[a-z][a-z0-9:]*>|<(?:br|hr|img|li|p)[\s/>]", re.IGNORECASE)
+# html-text puts spaces around these tags, which would split Chinese words and numbers.
+INLINE_TAG_PATTERN = re.compile(r"</?(?:a|b|em|font|i|span|strong|u)(?:\s[^<>]*)?>", re.IGNORECASE)
 CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\ud800-\udfff]")
 
 
@@ -107,7 +109,7 @@ def _extract_text(content: Any) -> str:
         return ""
     text = CONTROL_CHARACTER_PATTERN.sub("", content["value"])
     if content["type"] != "text/plain" and HTML_TAG_PATTERN.search(text):
-        text = html_text.extract_text(text)
+        text = html_text.extract_text(INLINE_TAG_PATTERN.sub("", text))
     elif content["type"] != "text/plain":
         text = html.unescape(text)
     text = "\n".join(line.strip() for line in text.splitlines())

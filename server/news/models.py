@@ -2,7 +2,6 @@ from django.core.validators import URLValidator
 from django.db import models
 
 from core.fields import TranslatedField
-from core.models import PublishableQuerySet
 from core.models.content import ContentModel
 from core.topics import Topic
 
@@ -34,8 +33,6 @@ class NewsItem(ContentModel):
     )
     # Identifies the feed entry of an imported article; empty for one written in the admin.
     import_key = models.CharField(max_length=64, blank=True, editable=False)
-
-    objects = PublishableQuerySet["NewsItem"].as_manager()
 
     class Meta(ContentModel.Meta):
         verbose_name = "article"

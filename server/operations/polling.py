@@ -30,13 +30,18 @@ def list_due_feed_ids() -> list[int]:
 
 def poll_feed(*, feed: Feed) -> None:
     """Import the feed's new items and store the result, or the cause of a failure."""
+    # This result remains if the worker is killed or the import raises an unexpected error.
+    _store_result(feed, Feed.Status.FAILED, "The check has not finished.")
     try:
         report = _poll_news(feed) if feed.kind == Feed.Kind.NEWS else _poll_winning_numbers(feed)
     except ImportFileError as error:
-        status, result = Feed.Status.FAILED, str(error)
+        _store_result(feed, Feed.Status.FAILED, str(error))
     else:
         status = Feed.Status.INCOMPLETE if report.skipped_rows else Feed.Status.SUCCEEDED
-        result = "\n".join([report.format_summary(), *report.skipped_rows])
+        _store_result(feed, status, "\n".join([report.format_summary(), *report.skipped_rows]))
+
+
+def _store_result(feed: Feed, status: Feed.Status, result: str) -> None:
     Feed.objects.filter(id=feed.id).update(
         last_polled_at=timezone.now(),
         last_status=status,

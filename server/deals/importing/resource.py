@@ -4,6 +4,7 @@ from contextlib import suppress
 from datetime import date
 from functools import partial
 from typing import Any
+from uuid import UUID
 
 import tablib
 from django.core.exceptions import ValidationError
@@ -51,7 +52,7 @@ class DealResource(Resource):
                 field = TranslationField(field_name, language)
                 self.fields[field.column_name] = field
         self.stored_deals: dict[DealKey, Deal] = {}
-        self.row_numbers: dict[DealKey, int] = {}
+        self.row_numbers: dict[DealKey | UUID, int] = {}
 
     def get_import_fields(self) -> list[Field]:
         return list(self.fields.values())
@@ -65,6 +66,8 @@ class DealResource(Resource):
             self.stored_deals.update(dict.fromkeys(list_deal_keys(deal), deal))
 
     def get_instance(self, instance_loader: Any, row: Row) -> Deal | None:
+        if not self.stored_deals:
+            return None
         deal = Deal()
         with suppress(ValidationError):
             super().import_instance(deal, row)
@@ -100,7 +103,8 @@ class DealResource(Resource):
         if errors:
             raise ValidationError(errors)
         instance.full_clean(validate_unique=False, validate_constraints=False)
-        for key in list_deal_keys(instance):
+        keys: list[DealKey | UUID] = [instance.id, *list_deal_keys(instance)]
+        for key in keys:
             if (first_number := self.row_numbers.setdefault(key, row["number"])) != row["number"]:
                 raise ValidationError(f"Same merchant, first day and title as row {first_number}.")
 
