@@ -13,7 +13,9 @@ export function createDevPermission(storageKey: string): PermissionSource {
   return {
     getPermission,
     async requestPermission() {
-      if ((await getPermission()) === 'denied') return 'denied';
+      if ((await getPermission()) === 'denied') {
+        return 'denied';
+      }
       localStorage.setItem(storageKey, 'granted');
       return 'granted';
     },

@@ -5,21 +5,27 @@ import type { Scanner, ScannerPreviewProps } from '@/adapters/scanner/Scanner';
 import { ChipGroup, Icon, Text } from '@/components/ui';
 import { colors, sizes, spacing } from '@/theme';
 
+import { createDevPermission } from './devPermission';
 import { SAMPLE_CODES } from '../scanner/sampleCodes';
 import { SampleImage } from '../scanner/SampleImage';
-import { createDevPermission } from './devPermission';
 
 const FRAME_INTERVAL_MS = 250;
-const SAMPLE_OPTIONS = SAMPLE_CODES.map(({ label, payload }) => ({ label, value: payload }));
+const ERROR_OPTION = { label: 'Camera error', value: 'error' };
+const OPTIONS = [
+  ...SAMPLE_CODES.map(({ label, payload }) => ({ label, value: payload })),
+  ERROR_OPTION,
+];
 
 /** Reports the selected sample repeatedly, as a camera does while a code stays in view. */
-function SamplePreview({ isTorchOn, onScan }: ScannerPreviewProps): ReactElement {
+function SamplePreview({ isTorchOn, onScan, onError }: ScannerPreviewProps): ReactElement {
   const [payload, setPayload] = useState<string | null>(null);
   const sample = SAMPLE_CODES.find((candidate) => candidate.payload === payload);
   const reportFrame = useEffectEvent(onScan);
 
   useEffect(() => {
-    if (payload === null) return;
+    if (payload === null) {
+      return;
+    }
     reportFrame(payload);
     const interval = setInterval(() => reportFrame(payload), FRAME_INTERVAL_MS);
     return () => clearInterval(interval);
@@ -41,7 +47,12 @@ function SamplePreview({ isTorchOn, onScan }: ScannerPreviewProps): ReactElement
           </>
         )}
       </View>
-      <ChipGroup label="Samples" options={SAMPLE_OPTIONS} value={payload} onChange={setPayload} />
+      <ChipGroup
+        label="Samples"
+        options={OPTIONS}
+        value={payload}
+        onChange={(value) => (value === ERROR_OPTION.value ? onError() : setPayload(value))}
+      />
     </View>
   );
 }
@@ -52,7 +63,7 @@ export const devScanner: Scanner = {
 };
 
 const styles = StyleSheet.create({
-  preview: { paddingTop: sizes.header },
+  preview: { paddingTop: sizes.header, paddingBottom: spacing.small },
   torchOn: { backgroundColor: colors.surface },
   scene: {
     flex: 1,

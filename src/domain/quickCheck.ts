@@ -63,7 +63,9 @@ export function reduceQuickCheck(
   switch (action.type) {
     case 'appendDigit': {
       const digits = state.match ? action.digit : state.digits + action.digit;
-      if (digits.length < SUFFIX_LENGTH) return { ...state, digits, match: null };
+      if (digits.length < SUFFIX_LENGTH) {
+        return { ...state, digits, match: null };
+      }
       const match = matchSuffix(digits, action.numbers);
       return { ...addToCounts(state, match, 1), digits, match };
     }

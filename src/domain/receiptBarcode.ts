@@ -39,7 +39,9 @@ function parseRocDate(digits: string): string | null {
 function parseLeftQr(text: string): ScannedInvoice | null {
   const [, number, rocDate, totalHex, buyerTaxId] = QR_HEADER_PATTERN.exec(text) ?? [];
   const date = rocDate && parseRocDate(rocDate);
-  if (!number || !date || !totalHex) return null;
+  if (!number || !date || !totalHex) {
+    return null;
+  }
 
   const headerTotal = parseInt(totalHex, 16);
   const totalTwd = headerTotal === 0 && OVERSEAS_SELLER_PATTERN.test(text) ? null : headerTotal;
@@ -50,7 +52,9 @@ function parseLeftQr(text: string): ScannedInvoice | null {
 function parseCode39(text: string): ScannedInvoice | null {
   const [, rocMonth, number] = CODE_39_PATTERN.exec(text) ?? [];
   const monthStart = rocMonth && parseRocDate(`${rocMonth}01`);
-  if (!number || !monthStart) return null;
+  if (!number || !monthStart) {
+    return null;
+  }
 
   const periodId = getPeriodId(monthStart);
   return { kind: 'invoice', number, periodId, date: null, totalTwd: null, isPrizeEligible: true };
@@ -60,12 +64,16 @@ function parseCode39(text: string): ScannedInvoice | null {
 export function parseReceiptBarcode(payload: string): ReceiptBarcode {
   // `trim` also removes a byte order mark.
   const text = payload.trim();
-  if (text.startsWith(CONTINUATION_PREFIX)) return { kind: 'continuation' };
+  if (text.startsWith(CONTINUATION_PREFIX)) {
+    return { kind: 'continuation' };
+  }
   return parseLeftQr(text) ?? parseCode39(text) ?? { kind: 'invalid' };
 }
 
 function getIneligibleReason(scanned: ScannedInvoice): IneligibleReason | null {
-  if (scanned.isPrizeEligible) return null;
+  if (scanned.isPrizeEligible) {
+    return null;
+  }
   return scanned.totalTwd === 0 ? 'zeroTotal' : 'buyerTaxId';
 }
 

@@ -22,7 +22,9 @@ export function listClaimableWins(
   return scans.flatMap(({ invoice, cloudOutcome }) => {
     const period = findPeriod(periods, invoice.periodId);
     const result = getInvoiceResult(invoice, period, cloudOutcome);
-    if (!period || result.status !== 'won') return [];
+    if (!period || result.status !== 'won') {
+      return [];
+    }
     const claimState = getClaimState(invoice, period, today);
     return claimState === 'open' || claimState === 'notOpen' ? [{ invoice, result }] : [];
   });

@@ -16,7 +16,9 @@ export function useCameraPermission(): PermissionDecision | null {
 
   useEffect(() => {
     async function detectGrant(): Promise<void> {
-      if ((await scanner.getPermission()) === 'granted') setDecision('granted');
+      if ((await scanner.getPermission()) === 'granted') {
+        setDecision('granted');
+      }
     }
 
     ensurePermission(scanner).then(setDecision, () => setDecision('denied'));

@@ -11,12 +11,15 @@ async function runBackgroundRefresh(services: Services): Promise<void> {
     () => postResultAlerts(services),
     () => services.postContentAlerts(),
     () => services.reconcileReminders(),
+    () => services.sendPendingRequests(),
   ];
   const errors: unknown[] = [];
   for (const runStep of steps) {
     await runStep().catch((error: unknown) => errors.push(error));
   }
-  if (errors.length > 0) throw errors[0];
+  if (errors.length > 0) {
+    throw errors[0];
+  }
 }
 
 /** Call at module scope of the entry: a background launch mounts no component. */

@@ -48,11 +48,14 @@ export function startReminderSync(
     services.subscribeToForeground(startReconciliation),
     services.settingsStore.subscribe(startReconciliation),
     services.notificationPermissionStore.subscribe((state, previous) => {
-      if (previous.permission !== null && state.permission !== previous.permission)
+      if (previous.permission !== null && state.permission !== previous.permission) {
         startReconciliation();
+      }
     }),
     services.recordsStore.subscribe((state, previous) => {
-      if (state.resultRevision === previous.resultRevision) return;
+      if (state.resultRevision === previous.resultRevision) {
+        return;
+      }
       clearTimeout(debounceTimer);
       debounceTimer = setTimeout(startReconciliation, RECORDS_DEBOUNCE_MS);
     }),

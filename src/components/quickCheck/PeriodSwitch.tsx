@@ -6,7 +6,13 @@ import { useStore } from 'zustand';
 import { PeriodOfflineBanner } from '@/components/invoices/PeriodOfflineBanner';
 import { SegmentedControl, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { findPeriod, formatReceiptMonths, formatReceiptPeriod, getNextDrawPeriodId, shiftPeriodId } from '@/domain/period';
+import {
+  findPeriod,
+  formatReceiptMonths,
+  formatReceiptPeriod,
+  getNextDrawPeriodId,
+  shiftPeriodId,
+} from '@/domain/period';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';

@@ -34,7 +34,9 @@ export function SuffixCard({
   const color = canWin ? MATCH_COLORS[match.kind] : 'text';
 
   useEffect(() => {
-    if (canWin) haptics.notifySuccess();
+    if (canWin) {
+      haptics.notifySuccess();
+    }
   }, [canWin, haptics]);
 
   return (

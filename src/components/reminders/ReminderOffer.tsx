@@ -23,7 +23,9 @@ export function ReminderOffer(): ReactElement | null {
   const { data: periodIds = [] } = useInvoiceQuery(['periodIds'], services.listInvoicePeriodIds);
   const hasRecords = hasCarriers || periodIds.length > 0;
 
-  if (!canOffer || !isReminderOn || !hasRecords) return null;
+  if (!canOffer || !isReminderOn || !hasRecords) {
+    return null;
+  }
   return (
     <Card isList>
       <ListRow

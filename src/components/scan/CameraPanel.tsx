@@ -23,7 +23,9 @@ export function CameraPanel({
   const [hasFailed, setHasFailed] = useState(false);
   const typeAction = { label: t('camera.typeInstead'), onPress: onTypeInstead };
 
-  if (permission === null) return null;
+  if (permission === null) {
+    return null;
+  }
   if (permission === 'denied') {
     return (
       <EmptyState

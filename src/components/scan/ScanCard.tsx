@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ReceiptSummary } from '@/components/scan/ReceiptSummary';
-import { Button, Card, Icon, Text } from '@/components/ui';
+import { Button, Card, Icon, ListRow, Text } from '@/components/ui';
 import { getInvoiceResult } from '@/domain/invoiceResult';
 import type { SavedScan } from '@/domain/scanResult';
 import { useWinningPeriod } from '@/hooks/useWinningPeriod';
@@ -44,8 +44,28 @@ export function ScanCard({ scan, onUndo }: ScanCardProps): ReactElement {
   );
 }
 
+/** Takes the position of `ScanCard` until the first scan. */
+export function ScanCardPlaceholder(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card style={styles.placeholder}>
+      <ListRow
+        icon="receipt-outline"
+        tone="accent"
+        title={t('scan.emptyTitle')}
+        subtitle={t('scan.emptyMessage')}
+      />
+    </Card>
+  );
+}
+
+/** Fits a description line, so that the camera preview is not resized between scans. */
+const MIN_HEIGHT = 140;
+
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: 0 },
+  card: { justifyContent: 'space-between', gap: 0, minHeight: MIN_HEIGHT, paddingBottom: 0 },
+  placeholder: { justifyContent: 'center', minHeight: MIN_HEIGHT },
   statusRow: {
     flexDirection: 'row',
     alignItems: 'center',

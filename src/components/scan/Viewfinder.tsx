@@ -53,7 +53,7 @@ export function Viewfinder({ hint, isWrongCode, onScan, onError }: ViewfinderPro
   );
 }
 
-const MIN_HEIGHT = 260;
+const MIN_HEIGHT = 232;
 const FRAME_BOTTOM_MARGIN = 64;
 
 const styles = StyleSheet.create({

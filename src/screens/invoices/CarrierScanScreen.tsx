@@ -17,7 +17,9 @@ export function CarrierScanScreen({ navigation }: RootScreenProps<'CarrierScan'>
 
   function handlePayload(payload: string): void {
     // The camera keeps reporting frames during the closing transition.
-    if (!navigation.isFocused()) return;
+    if (!navigation.isFocused()) {
+      return;
+    }
 
     const code = carrierCodeSchema.safeParse(payload.replace(START_AND_STOP_PATTERN, ''));
     if (code.success) {

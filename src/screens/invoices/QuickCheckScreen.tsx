@@ -20,7 +20,9 @@ export function QuickCheckScreen({ navigation }: RootScreenProps<'QuickCheck'>):
   const { step, setStep, editSuffix, saveNumber, undoSave, ...state } = useQuickCheck();
 
   // Selected once, so that a draw that arrives while the user types does not change the period.
-  if (periodId === null && periods[0]) setPeriodId(periods[0].periodId);
+  if (periodId === null && periods[0]) {
+    setPeriodId(periods[0].periodId);
+  }
   const period = periods.find((candidate) => candidate.periodId === periodId);
 
   const header = (

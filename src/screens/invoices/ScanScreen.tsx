@@ -5,10 +5,12 @@ import { useStore } from 'zustand';
 
 import { TotalsCard } from '@/components/invoices/TotalsCard';
 import { CameraPanel } from '@/components/scan/CameraPanel';
-import { ScanCard } from '@/components/scan/ScanCard';
+import { ScanCard, ScanCardPlaceholder } from '@/components/scan/ScanCard';
 import { WinSheet } from '@/components/scan/WinSheet';
-import { Banner, Card, Header, ListRow, Screen } from '@/components/ui';
+import { Banner, Header, Screen } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
+import { useToast } from '@/context/ToastContext';
+import type { Invoice } from '@/domain/invoice';
 import { sumPrizeAmounts } from '@/domain/invoiceResult';
 import { useClaimableWins } from '@/hooks/useClaimableWins';
 import { useGuardedWrite } from '@/hooks/useGuardedWrite';
@@ -19,6 +21,7 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>): ReactElemen
   const { t } = useTranslation();
   const services = useServices();
   const guardWrite = useGuardedWrite();
+  const showToast = useToast();
   const isFocused = useIsFocused();
   const [session] = useState(() => createScanSession(services, services.adapters.haptics));
   const [dismissedWinIds, setDismissedWinIds] = useState<string[]>([]);
@@ -26,6 +29,11 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>): ReactElemen
   const wins = useClaimableWins(scans);
   const visibleWin = wins.find(({ invoice }) => !dismissedWinIds.includes(invoice.id));
   const latestScan = scans.at(-1);
+
+  async function undoScan({ id, number }: Invoice): Promise<void> {
+    await session.undoScan(id);
+    showToast({ message: t('scan.undone', { number }) });
+  }
 
   return (
     <Screen header={<Header title={t('scan.title')} onBack={navigation.goBack} />}>
@@ -46,17 +54,10 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>): ReactElemen
         {latestScan ? (
           <ScanCard
             scan={latestScan}
-            onUndo={() => guardWrite(() => session.undoScan(latestScan.invoice.id))}
+            onUndo={() => guardWrite(() => undoScan(latestScan.invoice))}
           />
         ) : (
-          <Card>
-            <ListRow
-              icon="receipt-outline"
-              tone="accent"
-              title={t('scan.emptyTitle')}
-              subtitle={t('scan.emptyMessage')}
-            />
-          </Card>
+          <ScanCardPlaceholder />
         )}
         <TotalsCard
           totals={[

@@ -59,7 +59,9 @@ export function createNotificationPermission({
     async requestNotificationPermission() {
       wasPromptRefused = (await notifier.requestPermission()) === 'denied';
       await refreshNotificationPermission();
-      if (wasPromptRefused) await dismissReminderOffer();
+      if (wasPromptRefused) {
+        await dismissReminderOffer();
+      }
     },
   };
 }

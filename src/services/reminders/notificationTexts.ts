@@ -1,9 +1,9 @@
 import type { i18n as I18n } from 'i18next';
 
 import type { NotificationText } from '@/adapters/notifier/Notifier';
+import type { PeriodSummary } from '@/domain/periodSummary';
 import type { Reminder } from '@/domain/reminderPlan';
 import { getFormatters } from '@/i18n/formatters';
-import type { PeriodSummary } from '@/domain/periodSummary';
 
 function getResultsPath(periodId: string): string {
   return `results/${periodId}`;

@@ -26,7 +26,9 @@ export function createReminderReconciler({
   async function scheduleReminder(reminder: Reminder, isPending: boolean): Promise<void> {
     const text = buildReminderText(i18n, reminder);
     const signature = JSON.stringify([reminder.date, text]);
-    if (isPending && signaturesById.get(reminder.id) === signature) return;
+    if (isPending && signaturesById.get(reminder.id) === signature) {
+      return;
+    }
     await notifier.schedule(reminder.id, reminder.date, text);
     signaturesById.set(reminder.id, signature);
   }
@@ -44,7 +46,9 @@ export function createReminderReconciler({
     for (const { id, date } of pendingNotifications) {
       // Android may deliver an hour late, so a reminder that is already due stays pending.
       const isAwaitingDelivery = isEnabled && date <= now;
-      if (!plannedIds.has(id) && !isAwaitingDelivery) await notifier.cancel(id);
+      if (!plannedIds.has(id) && !isAwaitingDelivery) {
+        await notifier.cancel(id);
+      }
     }
     for (const reminder of reminders) {
       await scheduleReminder(reminder, pendingIds.has(reminder.id));

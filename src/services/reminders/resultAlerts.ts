@@ -2,9 +2,9 @@ import * as z from 'zod';
 
 import { readValue, writeValue } from '@/db/keyValueRepository';
 import { getClaimWindowState } from '@/domain/claim';
+import type { PeriodSummary } from '@/domain/periodSummary';
 import { getTaiwanDate } from '@/domain/taiwanTime';
 import type { CoreServices } from '@/services/coreServices';
-import type { PeriodSummary } from '@/domain/periodSummary';
 import type { RecordServices } from '@/services/recordServices';
 import { buildResultText } from '@/services/reminders/notificationTexts';
 

@@ -29,12 +29,11 @@ export interface ScanSession {
   undoScan(invoiceId: string): Promise<void>;
 }
 
-/** A second code of a receipt that is still in view keeps the first one's change, for Undo. */
+/** A repeat read of a receipt that is in view or on screen keeps the first change, for Undo. */
 function mergeScan(scans: SavedScan[], scan: SavedScan, isReceiptInView: boolean): SavedScan[] {
   const earlier = scans.find(({ invoice }) => invoice.id === scan.invoice.id);
-  const isSameSighting = earlier !== undefined && (isReceiptInView || earlier === scans.at(-1));
-  const change =
-    isSameSighting && earlier.change.kind !== 'unchanged' ? earlier.change : scan.change;
+  const isRepeatRead = earlier !== undefined && (isReceiptInView || earlier === scans.at(-1));
+  const change = isRepeatRead && earlier.change.kind !== 'unchanged' ? earlier.change : scan.change;
   return [...scans.filter((other) => other !== earlier), { ...scan, change }];
 }
 
@@ -77,7 +76,9 @@ export function createScanSession(
         scans: mergeScan(scans, scan, isReceiptInView),
         failedDrafts: removeSupersededDraft(failedDrafts, draft),
       }));
-      if (!isReceiptInView) haptics.notifyTap();
+      if (!isReceiptInView) {
+        haptics.notifyTap();
+      }
     } catch (error) {
       console.warn(error);
       store.setState(({ failedDrafts }) => ({ failedDrafts: addFailedDraft(failedDrafts, draft) }));
@@ -86,7 +87,9 @@ export function createScanSession(
   }
 
   function showHint(hint: ScanSessionState['hint']): void {
-    if (store.getState().hint !== hint) store.setState({ hint });
+    if (store.getState().hint !== hint) {
+      store.setState({ hint });
+    }
   }
 
   return {
@@ -96,12 +99,16 @@ export function createScanSession(
       const barcode = parseReceiptBarcode(payload);
       if (barcode.kind !== 'invoice') {
         // The other codes on a receipt that was just read need no hint.
-        if (!isInView(ANY_INVOICE_KEY)) showHint(barcode.kind);
+        if (!isInView(ANY_INVOICE_KEY)) {
+          showHint(barcode.kind);
+        }
         return;
       }
       const invoiceKey = getInvoiceKey(barcode);
       const isReceiptInView = isInView(invoiceKey);
-      if (!isReceiptInView) undoneKeys.delete(invoiceKey);
+      if (!isReceiptInView) {
+        undoneKeys.delete(invoiceKey);
+      }
       if (!isInView(payload) && !undoneKeys.has(invoiceKey)) {
         void enqueueTask(() => saveDraft(buildScannedDraft(barcode), isReceiptInView));
       }
@@ -118,7 +125,9 @@ export function createScanSession(
     undoScan: (invoiceId) =>
       enqueueTask(async () => {
         const scan = store.getState().scans.find(({ invoice }) => invoice.id === invoiceId);
-        if (!scan) return;
+        if (!scan) {
+          return;
+        }
         undoneKeys.add(getInvoiceKey(scan.invoice));
         await revertScan(dependencies, scan);
         store.setState(({ scans }) => ({ scans: scans.filter((other) => other !== scan) }));
