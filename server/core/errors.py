@@ -4,15 +4,22 @@ from collections.abc import Iterator
 from itertools import islice
 from typing import Any
 
+from django.conf import settings
+from django.core.exceptions import RequestDataTooBig
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.views import defaults
 from djangorestframework_camel_case.util import camelize
-from rest_framework.exceptions import ValidationError
+from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.response import Response
 from rest_framework.serializers import as_serializer_error
 from rest_framework.views import exception_handler
 
 MAX_VALIDATION_MESSAGE_COUNT = 20
+
+
+class RequestTooLargeError(APIException):
+    status_code = 413
+    default_code = "request_too_large"
 
 
 def build_error_response(*, status: int, code: str, detail: str) -> JsonResponse:
@@ -21,6 +28,9 @@ def build_error_response(*, status: int, code: str, detail: str) -> JsonResponse
 
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
+    if isinstance(exception, RequestDataTooBig):
+        max_byte_count = settings.DATA_UPLOAD_MAX_MEMORY_SIZE
+        exception = RequestTooLargeError(f"The request body exceeds {max_byte_count} bytes.")
     response = exception_handler(exception, context)
     if response is None:
         return None

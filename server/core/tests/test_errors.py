@@ -19,6 +19,20 @@ def test_unknown_route_is_distinct_from_missing_content(client):
     assert (response.status_code, response.json()["code"]) == (404, "unknown_route")
 
 
+def test_deeply_nested_body_is_a_parse_error(client):
+    response = client.post("/cloud-prizes/lookup", "[" * 100_000, content_type="application/json")
+
+    assert (response.status_code, response.json()["code"]) == (400, "parse_error")
+
+
+def test_oversized_body_is_refused(client, settings):
+    body = " " * (settings.DATA_UPLOAD_MAX_MEMORY_SIZE + 1)
+
+    response = client.post("/cloud-prizes/lookup", body, content_type="application/json")
+
+    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+
+
 def test_validation_error_names_nested_fields_in_camel_case():
     error = ValidationError({"invoices": [{}, {"period_id": ["Invalid period."]}]})
 
