@@ -15,7 +15,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => require('react-native').ScrollView,
+  useBottomSheetScrollableCreator: () => undefined,
 }));
 
 // FlashList measures native views, which have no size under Jest.
