@@ -6,6 +6,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.onglai';
+const BUILD_NUMBER = 1;
 const BACKGROUND_COLOR = '#1E1E1E';
 const ACCENT_COLOR = '#FF5A1F';
 const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
@@ -50,11 +51,13 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...readPurposeStrings('en'), CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive.png',
       monochromeImage: './assets/icons/monochrome.png',
