@@ -19,6 +19,7 @@ YEAR_FIRST_PATTERNS = (
     re.compile(r"(\d{3,4})(\d\d)(\d\d)(?!\d)T?"),
 )
 GREGORIAN_YEAR_PATTERN = re.compile(r"(?<!\d)20\d\d(?!\d)")
+SPREADSHEET_SERIAL_PATTERN = re.compile(r"[4-7]\d{4}(\.0+)?")
 CHINESE_WEEKDAY_PATTERN = re.compile(
     r"\((?:星期|週)?[一二三四五六日]\)|(?:星期|週)[一二三四五六日]"
 )
@@ -50,6 +51,8 @@ def parse_datetime(text: str) -> datetime:
     A three-digit year is an ROC year. Raises `ValueError`, with a message for the operator, if
     `text` is no date or has several readings, as a two-digit year or `01/02/2027` does.
     """
+    if SPREADSHEET_SERIAL_PATTERN.fullmatch(text):
+        raise ValueError(f'"{text}" is a spreadsheet day number. Format the column as dates.')
     invalid_date_error = ValueError(
         f'"{text:.{MAX_TEXT_LENGTH}}" is not a valid date with a full year, '
         "such as 2027-01-31 or 116/01/31."

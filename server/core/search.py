@@ -7,7 +7,6 @@ from typing import Any
 from django.db import models
 from django.db.models.fields.json import KeyTextTransform
 from django.db.models.functions import Coalesce, Concat
-from django.db.models.lookups import Contains
 
 from core.languages import Language, Translations
 from core.translation_coverage import QuerySetT
@@ -38,6 +37,17 @@ class SearchIndexField(models.JSONField):
         return search_index
 
 
+class ContainsAll(models.Lookup):  # type: ignore[type-arg]
+    """Evaluates its text expression once, where a `contains` lookup per word would repeat it."""
+
+    prepare_rhs = False
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, Any]:
+        text_sql, parameters = self.process_lhs(compiler, connection)
+        patterns = [f"%{connection.ops.prep_for_like_query(word)}%" for word in self.rhs]
+        return f"{text_sql} LIKE ALL(%s)", [*parameters, patterns]
+
+
 def filter_by_search(queryset: QuerySetT, query: str, language: str | None = None) -> QuerySetT:
     """Return the rows that contain every word of `query` in `language`, or in any language."""
     texts = {code: KeyTextTransform(code, "search_index") for code in Language.values}
@@ -46,5 +56,5 @@ def filter_by_search(queryset: QuerySetT, query: str, language: str | None = Non
         text = Coalesce(texts[language], texts[Language.ENGLISH])
     else:
         text = Concat(*texts.values())
-    words = set(normalize_search_text(query).split())
-    return queryset.filter(*(Contains(text, word) for word in words))
+    words = normalize_search_text(query).split()
+    return queryset.filter(ContainsAll(text, words)) if words else queryset

@@ -15,12 +15,17 @@ from xml.sax import SAXParseException
 import feedparser
 import html_text
 from django.core.exceptions import ValidationError
+from django.core.validators import ProhibitNullCharactersValidator
 from django.utils.text import Truncator
 
 from core.dates import parse_datetime
 from core.imports import ImportFileError
 from news.models import MAX_SOURCE_NAME_LENGTH, NewsItem, validate_web_url
 
+MAX_ENTRY_COUNT = 5000
+# Below the depth at which lxml silently discards the rest of a document.
+MAX_HTML_DEPTH = 200
+ENTRY_TAG_PATTERN = re.compile(rb"<(?:item|entry)[\s/>]", re.IGNORECASE)
 TRUNCATION_MESSAGES = {
     expat_errors.XML_ERROR_NO_ELEMENTS,
     expat_errors.XML_ERROR_PARTIAL_CHAR,
@@ -62,8 +67,12 @@ def parse_news_feed(*, data: bytes, language: str, category: str) -> ParsedFeed:
 
 
 def _parse_document(data: bytes) -> Any:
-    # feedparser expands entities without a size limit. Null bytes would hide them in UTF-16.
-    if b"<!ENTITY" in data.replace(b"\0", b""):
+    # Without its null bytes, UTF-16 markup reads as ASCII.
+    markup = data.replace(b"\0", b"")
+    if len(ENTRY_TAG_PATTERN.findall(markup)) > MAX_ENTRY_COUNT:
+        raise ImportFileError(f"The feed has more than {MAX_ENTRY_COUNT:,} items.")
+    # feedparser expands entities without a size limit.
+    if b"<!ENTITY" in markup:
         raise ImportFileError("The file declares XML entities, which a feed must not do.")
     try:
         # Given bytes instead of a stream, feedparser would first try them as a file path.
@@ -83,24 +92,28 @@ def _parse_document(data: bytes) -> Any:
 
 
 def _build_article(channel: Any, entry: Any, language: str, category: str) -> NewsItem:
-    title = " ".join(_extract_text(entry.get("title_detail")).split())
+    title = _extract_title(entry)
     if not title:
         raise ValueError("The title is empty.")
     contents = (*entry.get("content", []), entry.get("summary_detail"))
     body = max(map(_extract_text, contents), key=len)
+    # dict() bypasses feedparser's deprecated fallback from "updated" to "published".
     date_text = entry.get("published") or dict(entry).get("updated")
-    source_name = _extract_text(channel.get("title_detail"))
     article = NewsItem(
         category=category,
         original_language=language,
         title={language: title},
         body={language: body} if body else {},
         published_at=parse_datetime(date_text) if date_text else None,
-        source_name=Truncator(source_name).chars(MAX_SOURCE_NAME_LENGTH),
+        source_name=Truncator(_extract_title(channel)).chars(MAX_SOURCE_NAME_LENGTH),
         source_url=_resolve_link(channel.get("link", ""), entry.get("link", "")),
     )
     article.clean_fields()
     return article
+
+
+def _extract_title(element: Any) -> str:
+    return " ".join(_extract_text(element.get("title_detail")).split())
 
 
 def _extract_text(content: Any) -> str:
@@ -109,11 +122,18 @@ def _extract_text(content: Any) -> str:
         return ""
     text = CONTROL_CHARACTER_PATTERN.sub("", content["value"])
     if content["type"] != "text/plain" and HTML_TAG_PATTERN.search(text):
-        text = html_text.extract_text(INLINE_TAG_PATTERN.sub("", text))
+        text = _convert_html(text)
     elif content["type"] != "text/plain":
         text = html.unescape(text)
     text = "\n".join(line.strip() for line in text.splitlines())
     return re.sub(r"\n{3,}", "\n\n", text).strip()
+
+
+def _convert_html(markup: str) -> str:
+    tree = html_text.parse_html(INLINE_TAG_PATTERN.sub("", markup))
+    if tree.xpath("/*" * MAX_HTML_DEPTH):
+        raise ValueError(f"The HTML is nested {MAX_HTML_DEPTH} or more levels deep.")
+    return html_text.extract_text(tree)
 
 
 def _resolve_link(base_url: str, link: str) -> str:
@@ -121,6 +141,7 @@ def _resolve_link(base_url: str, link: str) -> str:
     with suppress(ValueError, ValidationError):
         url = link if urlsplit(link).scheme or not link else urljoin(base_url, link)
         validate_web_url(url)
+        ProhibitNullCharactersValidator()(url)
         return url
     return ""
 

@@ -19,4 +19,4 @@ class ContentAdmin(PublishableAdmin, TranslationCoverageAdmin):
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[Any], search_term: str
     ) -> tuple[QuerySet[Any], bool]:
-        return filter_by_search(queryset, search_term), False
+        return filter_by_search(queryset, search_term.replace("\0", "")), False

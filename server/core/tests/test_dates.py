@@ -46,11 +46,16 @@ def test_refuses_several_readings(text):
 
 @pytest.mark.parametrize(
     "text",
-    ["16/1/31", "99/12/31", "1/31", "1/31/116", "116/2/30", "116/13/1", "1916-01-31", "46418", "x"],
+    ["16/1/31", "99/12/31", "1/31", "1/31/116", "116/2/30", "116/13/1", "1916-01-31", "x"],
 )
 def test_refuses_an_invalid_date(text):
     with pytest.raises(ValueError, match="not a valid date"):
         parse_date(text)
+
+
+def test_names_a_spreadsheet_serial_number():
+    with pytest.raises(ValueError, match="Format the column as dates"):
+        parse_date("46418")
 
 
 @pytest.mark.parametrize(

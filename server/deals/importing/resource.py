@@ -13,7 +13,7 @@ from import_export.instance_loaders import BaseInstanceLoader
 from import_export.resources import Resource
 
 from core.dates import parse_date
-from core.languages import Language
+from core.languages import Language, Translations
 from deals.importing.columns import REQUIRED_COLUMNS, TRANSLATED_FIELD_NAMES
 from deals.importing.fields import ParsedField, Row, TranslationField, join_lines, parse_choice
 from deals.models import Deal, DealCategory, DealKind
@@ -63,15 +63,17 @@ class DealResource(Resource):
             with suppress(ValueError):
                 first_days.add(parse_date(text))
         for deal in Deal.objects.filter(valid_from__in=first_days):
-            self.stored_deals.update(dict.fromkeys(list_deal_keys(deal), deal))
+            for key in build_deal_keys(deal.merchant, deal.valid_from, deal.title):
+                self.stored_deals[key] = deal
 
     def get_instance(self, instance_loader: Any, row: Row) -> Deal | None:
-        if not self.stored_deals:
+        try:
+            first_day = parse_date(row["valid_from"])
+        except ValueError:
             return None
-        deal = Deal()
-        with suppress(ValidationError):
-            super().import_instance(deal, row)
-        return next(filter(None, map(self.stored_deals.get, list_deal_keys(deal))), None)
+        titles = {language: row[f"title_{language}"] for language in Language.values}
+        keys = build_deal_keys(row["merchant"], first_day, titles)
+        return next((self.stored_deals[key] for key in keys if key in self.stored_deals), None)
 
     def init_instance(self, row: Row) -> Deal:
         languages = (Language.TRADITIONAL_CHINESE.value, *Language.values)
@@ -103,9 +105,13 @@ class DealResource(Resource):
         if errors:
             raise ValidationError(errors)
         instance.full_clean(validate_unique=False, validate_constraints=False)
-        keys: list[DealKey | UUID] = [instance.id, *list_deal_keys(instance)]
+        self.validate_unrepeated(instance, row["number"])
+
+    def validate_unrepeated(self, deal: Deal, row_number: int) -> None:
+        keys: list[DealKey | UUID] = [deal.id]
+        keys += build_deal_keys(deal.merchant, deal.valid_from, deal.title)
         for key in keys:
-            if (first_number := self.row_numbers.setdefault(key, row["number"])) != row["number"]:
+            if (first_number := self.row_numbers.setdefault(key, row_number)) != row_number:
                 raise ValidationError(f"Same merchant, first day and title as row {first_number}.")
 
     def do_instance_save(self, instance: Deal, is_create: bool) -> None:
@@ -119,8 +125,8 @@ class DealResource(Resource):
         ]
 
 
-def list_deal_keys(deal: Deal) -> list[DealKey]:
+def build_deal_keys(merchant: str, first_day: date, titles: Translations) -> list[DealKey]:
     return [
-        (deal.merchant.casefold(), deal.valid_from, language, title.casefold())
-        for language, title in deal.title.items()
+        (join_lines(merchant).casefold(), first_day, language, join_lines(title).casefold())
+        for language, title in titles.items()
     ]

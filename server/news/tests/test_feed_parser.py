@@ -66,7 +66,13 @@ def test_reads_the_date_in_taiwan_time(text):
 
 @pytest.mark.parametrize(
     ("link", "expected_url"),
-    [("/2", "https://news.example/2"), ("javascript:alert(1)", ""), ("http://[", ""), (None, "")],
+    [
+        ("/2", "https://news.example/2"),
+        ("javascript:alert(1)", ""),
+        ("http://[", ""),
+        ("https://news.example/\0", ""),
+        (None, ""),
+    ],
 )
 def test_source_is_an_absolute_web_address_or_empty(link, expected_url):
     assert parse_item(link=link).source_url == expected_url
@@ -83,6 +89,7 @@ def test_tolerates_an_unescaped_ampersand():
     [
         ({"title": " "}, "Item 2: The title is empty."),
         ({"pubDate": "01/02/2027"}, 'Item 2: "01/02/2027" is ambiguous.'),
+        ({"description": "<div>" * 300 + "<p>Text"}, "Item 2: The HTML is nested 200"),
         ({"description": "x" * 20_001}, "Item 2, body: English has 20,001 characters"),
     ],
 )
@@ -107,6 +114,11 @@ def test_invalid_item_is_skipped_with_its_cause(elements, expected_message):
 def test_refuses_a_file_and_names_the_cause(data, expected_message):
     with pytest.raises(ImportFileError, match=expected_message):
         parse_feed(data)
+
+
+def test_refuses_more_items_than_the_limit():
+    with pytest.raises(ImportFileError, match="more than 5,000 items"):
+        parse_feed(build_rss(build_rss_item() * 5001))
 
 
 def test_content_is_never_opened_as_a_path(tmp_path):
