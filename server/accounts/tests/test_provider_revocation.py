@@ -10,8 +10,6 @@ import httpx
 import jwt
 import pytest
 from allauth.socialaccount.models import SocialAccount, SocialToken
-from cryptography.hazmat.primitives import serialization
-from cryptography.hazmat.primitives.asymmetric import ec
 
 from accounts.deletion import RETRY_PERIOD
 from accounts.models import User
@@ -20,25 +18,13 @@ from accounts.tests.factories import AppAccountFactory, create_device_client
 
 pytestmark = pytest.mark.django_db
 
-APPLE_KEY = ec.generate_private_key(ec.SECP256R1())
-
 
 def parse_form(request):
     return dict(parse_qsl(request.content.decode()))
 
 
 @pytest.fixture(autouse=True)
-def provider(monkeypatch, settings):
-    certificate_key = APPLE_KEY.private_bytes(
-        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
-    app = {"client_id": "client-id", "secret": "client-secret"}
-    apple_app = {**app, "key": "team-id", "settings": {"certificate_key": certificate_key}}
-    settings.SOCIALACCOUNT_PROVIDERS = {
-        "google": {"APP": app},
-        "apple": {"APP": apple_app},
-        "line": {"APP": app},
-    }
+def provider(monkeypatch, provider_apps):
     mock = SimpleNamespace(requests=[], status_code=200)
 
     def handle_request(request):
@@ -67,14 +53,14 @@ def test_google_receives_the_refresh_token(provider):
     assert parse_form(request) == {"token": "refresh-token"}
 
 
-def test_apple_receives_the_refresh_token_with_a_signed_client_secret(provider):
+def test_apple_receives_the_refresh_token_with_a_signed_client_secret(provider, apple_key):
     delete_account_of("apple")
 
     [request] = provider.requests
     form = parse_form(request)
     claims = jwt.decode(
         form["client_secret"],
-        APPLE_KEY.public_key(),
+        apple_key.public_key(),
         ["ES256"],
         audience="https://appleid.apple.com",
     )

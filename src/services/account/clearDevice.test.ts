@@ -1,6 +1,6 @@
 import { createBackedUpPhone, createPhone, listCarrierCodes } from '@test/accountTestApp';
 import { buildCarrier } from '@test/factories/carrier';
-import { buildFavoriteEntry } from '@test/factories/content';
+import { buildDeal, buildFavoriteEntry } from '@test/factories/content';
 import { buildInvoice } from '@test/factories/invoice';
 
 import { DEFAULT_SETTINGS } from '@/domain/settings';
@@ -13,7 +13,7 @@ test('clearing empties every table of user data', async () => {
   });
   const { periodId, number } = invoice;
   await services.saveCloudPrizeOutcomes([{ periodId, number, version: '1', amountTwd: null }]);
-  await services.saveFavorite(buildFavoriteEntry());
+  await services.saveFavorite(buildFavoriteEntry('deal', buildDeal()));
 
   await services.clearDevice();
 
