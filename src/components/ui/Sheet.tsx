@@ -12,10 +12,12 @@ interface SheetProps {
   title: string;
   /** Called for the backdrop and for Android's back button. */
   onClose(): void;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ isVisible, title, onClose, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -43,6 +45,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
             </Text>
             {children}
           </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </View>
     </Modal>
@@ -58,5 +61,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  footer: { gap: spacing.gap, padding: spacing.gutter, paddingTop: spacing.gap },
   content: { gap: spacing.gap, padding: spacing.gutter },
 });
