@@ -30,6 +30,8 @@ class ImportReport:
 
 
 def record_import_run(*, kind: str, source_name: str, is_successful: bool, message: str) -> None:
+    # A message may quote the file, and PostgreSQL's text type cannot store NUL.
+    message = message.replace("\0", "")
     ImportRun.objects.create(
         kind=kind, source_name=source_name, is_successful=is_successful, message=message
     )

@@ -47,6 +47,13 @@ def test_rejection_is_recorded_with_its_cause(error_class):
     assert ImportRun.objects.filter_unresolved_failures().get().message == "No header row."
 
 
+def test_rejection_that_quotes_a_nul_character_is_recorded():
+    with pytest.raises(ImportFileError):
+        run_importer(Mock(side_effect=ImportFileError("Row 1 has: a\0b.")))
+
+    assert ImportRun.objects.get().message == "Row 1 has: ab."
+
+
 def test_oversized_file_is_rejected_before_parsing():
     import_data = Mock()
 
