@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { readSampleExport } from '../test/factories/carrierExport';
 import type { AppDriver } from './support/AppDriver';
 import { chooseExportFile } from './support/carrierImport';
 import { expect, test } from './support/fixtures';
 import { getInvoiceRow } from './support/invoices';
+import { readSampleExport } from '../test/factories/carrierExport';
 
 /** Ends on the invoice list of 2026-09. */
 async function importSample(app: AppDriver, layout: 'download' | 'monthly') {

@@ -7,7 +7,9 @@ export const devFilePicker: FilePicker = {
   async pickFile(maxByteCount) {
     const { assets } = await getDocumentAsync({ base64: false });
     const file = assets?.[0]?.file;
-    if (!file) return null;
+    if (!file) {
+      return null;
+    }
 
     const bytes = file.size > maxByteCount ? null : new Uint8Array(await file.arrayBuffer());
     return { name: file.name, bytes };

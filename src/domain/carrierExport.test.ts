@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import Papa from 'papaparse';
+import { parse, unparse } from 'papaparse';
 
 import {
   buildDownloadExport,
@@ -18,10 +18,10 @@ function parseRows(...rows: DownloadRow[]) {
 }
 
 function saveAgain(text: string, delimiter: string, mapRow = (row: string[]) => row) {
-  const { data } = Papa.parse<string[]>(text, { delimiter: text === MONTHLY ? '|' : ',' });
+  const { data } = parse<string[]>(text, { delimiter: text === MONTHLY ? '|' : ',' });
   const columnCount = Math.max(...data.map((row) => row.length));
   const paddedRows = data.map((row) => [...row, ...Array(columnCount - row.length).fill('')]);
-  return Papa.unparse(paddedRows.map(mapRow), { delimiter, quotes: true });
+  return unparse(paddedRows.map(mapRow), { delimiter, quotes: true });
 }
 
 test('reads the download layout', () => {
@@ -124,6 +124,7 @@ test.each([
   ['missingColumns', ''],
   ['missingColumns', 'name,lat,lng\nTaipei,25.0,121.5'],
   ['missingColumns', DOWNLOAD.replace('發票狀態', '備註')],
+  ['tooLarge', DOWNLOAD + '\n'.repeat(500_000)],
   ['noInvoices', buildDownloadExport([])],
   ['notUtf8', new TextDecoder().decode(Buffer.from(DOWNLOAD, 'utf16le'))],
   ['ambiguousDates', buildDownloadExport([{ date: '03/10/2026' }])],

@@ -46,7 +46,9 @@ interface ParsedRow extends CarrierExportRow {
 
 /** Excludes the item rows of the monthly layout, and the later lines of an item name. */
 function isInvoiceRow({ cells }: CarrierExportRow): boolean {
-  if (cells.recordType === 'D') return false;
+  if (cells.recordType === 'D') {
+    return false;
+  }
   return (
     /\d{5}/.test(cells.number) ||
     /開立|作廢/.test(cells.status) ||
@@ -68,15 +70,23 @@ function resolveDates(dateTexts: string[]): Map<string, string> {
   const ambiguousText = distinctTexts.find((text) =>
     readings.some((other) => other.size === best.size && other.get(text) !== best.get(text)),
   );
-  if (ambiguousText) throw new CarrierExportError('ambiguousDates', ambiguousText);
+  if (ambiguousText) {
+    throw new CarrierExportError('ambiguousDates', ambiguousText);
+  }
   return best;
 }
 
 function parseRow(row: CarrierExportRow, date: string | undefined): ParsedRow | RowFault {
   const number = normalizeInvoiceNumber(row.cells.number);
-  if (!row.isAligned || !row.cells.status) return 'misalignedColumns';
-  if (!NUMBER_PATTERN.test(number)) return 'invalidNumber';
-  if (!date) return 'invalidDate';
+  if (!row.isAligned || !row.cells.status) {
+    return 'misalignedColumns';
+  }
+  if (!NUMBER_PATTERN.test(number)) {
+    return 'invalidNumber';
+  }
+  if (!date) {
+    return 'invalidDate';
+  }
   return { ...row, number, date, amount: parseSpreadsheetAmount(row.cells.amount) };
 }
 
@@ -88,13 +98,17 @@ function getInvoiceGroupKey({ number, date, cells }: ParsedRow): string {
 /** A monthly row holds the invoice's total; a download row holds the amount of one item. */
 function calculateTotal(rows: [ParsedRow, ...ParsedRow[]]): number | null {
   const amounts = rows[0].cells.recordType ? [rows[0].amount] : rows.map((row) => row.amount);
-  if (!amounts.every((amount) => amount !== null)) return null;
+  if (!amounts.every((amount) => amount !== null)) {
+    return null;
+  }
   const total = amounts.reduce((sum, amount) => sum + amount);
   return total < 0 ? null : Math.round(total);
 }
 
 function getExclusionReason(rows: ParsedRow[]): 'voided' | 'donated' | null {
-  if (rows.some(({ cells }) => /作廢|註銷/.test(cells.status))) return 'voided';
+  if (rows.some(({ cells }) => /作廢|註銷/.test(cells.status))) {
+    return 'voided';
+  }
   const isDonated = rows.some(
     ({ cells, number }) => cells.status.includes('捐贈') || number.endsWith(NUMBER_MASK),
   );
@@ -125,7 +139,9 @@ function buildInvoice(
  */
 export function parseCarrierExport(text: string): CarrierExport {
   const rows = readCarrierExportRows(text).filter(isInvoiceRow);
-  if (rows.length === 0) throw new CarrierExportError('noInvoices');
+  if (rows.length === 0) {
+    throw new CarrierExportError('noInvoices');
+  }
   const datesByText = resolveDates(rows.map((row) => row.cells.date));
 
   const parsedRows: ParsedRow[] = [];
@@ -145,8 +161,11 @@ export function parseCarrierExport(text: string): CarrierExport {
   for (const invoiceRows of groupByKey(parsedRows, getInvoiceGroupKey).values()) {
     const invoice = buildInvoice(invoiceRows, faultyNumbers);
     const reason = getExclusionReason(invoiceRows);
-    if (reason) skippedRows.push({ rowNumber: invoiceRows[0].rowNumber, reason, invoice });
-    else invoices.push(invoice);
+    if (reason) {
+      skippedRows.push({ rowNumber: invoiceRows[0].rowNumber, reason, invoice });
+    } else {
+      invoices.push(invoice);
+    }
   }
   skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
   return { invoices, skippedRows };

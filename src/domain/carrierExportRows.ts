@@ -1,4 +1,4 @@
-import Papa from 'papaparse';
+import { parse } from 'papaparse';
 
 import { CarrierExportError } from '@/domain/carrierExportError';
 import { parseSpreadsheetAmount } from '@/domain/spreadsheetValues';
@@ -38,6 +38,8 @@ const COLUMN_NAMES = Object.keys(COLUMN_TITLE_PATTERNS) as ColumnName[];
 /** The columns that may contain an unquoted delimiter, the most likely first. */
 const TEXT_COLUMN_NAMES = ['itemName', 'address', 'store'] as const;
 const NUMERIC_COLUMN_NAMES = ['amount', 'quantity', 'itemAmount'] as const;
+/** Bounds the memory used. A real export reaches the size limit with fewer rows. */
+const MAX_ROW_COUNT = 500_000;
 const DELIMITER_PATTERN = /發票號碼[ "]{0,9}([,;|\t])|([,;|\t])[ "]{0,9}發票號碼/;
 
 function mapColumns<Value>(getValue: (name: ColumnName) => Value): Record<ColumnName, Value> {
@@ -48,7 +50,9 @@ function mapColumns<Value>(getValue: (name: ColumnName) => Value): Record<Column
 /** A spreadsheet pads every row with empty cells to the length of the longest. */
 function trimCells(cells: string[]): string[] {
   const trimmedCells = cells.map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
-  while (trimmedCells.at(-1) === '') trimmedCells.pop();
+  while (trimmedCells.at(-1) === '') {
+    trimmedCells.pop();
+  }
   return trimmedCells;
 }
 
@@ -57,12 +61,17 @@ function trimCells(cells: string[]): string[] {
  * number with other cells, quotation marks are therefore read as ordinary text.
  */
 function splitRows(text: string, delimiter: string): string[][] {
-  const { data } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  if (text.split('\n', MAX_ROW_COUNT + 1).length > MAX_ROW_COUNT) {
+    throw new CarrierExportError('tooLarge');
+  }
+  const { data } = parse<string[]>(text, { delimiter, newline: '\n' });
   const hasMergedCells = data.some((cells) =>
     cells.some((cell) => cell.includes(delimiter) && cell.split(delimiter).some(isNumberCell)),
   );
-  if (!hasMergedCells) return data;
-  return Papa.parse<string[]>(text, { delimiter, newline: '\n', fastMode: true }).data;
+  if (!hasMergedCells) {
+    return data;
+  }
+  return parse<string[]>(text, { delimiter, newline: '\n', fastMode: true }).data;
 }
 
 function isNumberCell(cell: string): boolean {
@@ -70,7 +79,9 @@ function isNumberCell(cell: string): boolean {
 }
 
 function parseHeader(titles: string[]): Header | null {
-  if (!titles.includes('發票號碼')) return null;
+  if (!titles.includes('發票號碼')) {
+    return null;
+  }
   const indexes = mapColumns((name) =>
     titles.findIndex((title) => COLUMN_TITLE_PATTERNS[name].test(title)),
   );
@@ -87,7 +98,9 @@ function joinSurplusValues(
   const surplusCount = values.length - columnCount;
   return mapColumns((name) => {
     const index = indexes[name];
-    if (index === textIndex) return values.slice(index, index + surplusCount + 1).join(delimiter);
+    if (index === textIndex) {
+      return values.slice(index, index + surplusCount + 1).join(delimiter);
+    }
     return values[index > textIndex ? index + surplusCount : index] ?? '';
   });
 }
@@ -107,7 +120,9 @@ function readCells(
   delimiter: string,
 ): Omit<CarrierExportRow, 'rowNumber'> {
   const cells = mapColumns((name) => values[header.indexes[name]] ?? '');
-  if (values.length <= header.columnCount) return { cells, isAligned: true };
+  if (values.length <= header.columnCount) {
+    return { cells, isAligned: true };
+  }
 
   const joinedCandidates = TEXT_COLUMN_NAMES.filter((name) => header.indexes[name] >= 0).map(
     (name) => joinSurplusValues(values, header, header.indexes[name], delimiter),
@@ -131,11 +146,18 @@ export function readCarrierExportRows(text: string): CarrierExportRow[] {
   for (const [index, rawValues] of splitRows(text.replace(/\r+\n?/g, '\n'), delimiter).entries()) {
     const values = trimCells(rawValues);
     // Titles, footers and empty rows have at most one cell.
-    if (values.length < 2) continue;
+    if (values.length < 2) {
+      continue;
+    }
     const nextHeader = parseHeader(values);
-    if (nextHeader) header = nextHeader;
-    else if (header) rows.push({ rowNumber: index + 1, ...readCells(values, header, delimiter) });
+    if (nextHeader) {
+      header = nextHeader;
+    } else if (header) {
+      rows.push({ rowNumber: index + 1, ...readCells(values, header, delimiter) });
+    }
   }
-  if (!header) throw new CarrierExportError('missingColumns');
+  if (!header) {
+    throw new CarrierExportError('missingColumns');
+  }
   return rows;
 }

@@ -74,7 +74,9 @@ function planExclusions(
 
   function findMatches(excluded: ExportedInvoice): Invoice[] {
     const exactMatch = unlistedInvoices.get(getInvoiceKey(buildDraft(excluded)));
-    if (!excluded.number.endsWith(NUMBER_MASK)) return exactMatch ? [exactMatch] : [];
+    if (!excluded.number.endsWith(NUMBER_MASK)) {
+      return exactMatch ? [exactMatch] : [];
+    }
     const candidates = invoicesByMaskedKey.get(getMaskedKey(excluded)) ?? [];
     const totalTwd = candidates.reduce((sum, invoice) => sum + (invoice.totalTwd ?? NaN), 0);
     return totalTwd === excluded.totalTwd ? candidates : [];
@@ -85,7 +87,9 @@ function planExclusions(
   for (const row of skippedRows) {
     const matches = row.invoice ? findMatches(row.invoice) : [];
     const ineligibleReason = row.reason === 'donated' ? 'donated' : 'voided';
-    if (matches.length === 0) skipped.push(row);
+    if (matches.length === 0) {
+      skipped.push(row);
+    }
     for (const previous of matches) {
       const draft = { ...previous, isPrizeEligible: false, ineligibleReason } as const;
       saved.push({ invoice: fillMissingFields(previous, draft), previous });
@@ -110,9 +114,13 @@ export function planCarrierImport(
     const key = getInvoiceKey(draft);
     const previous = unlistedInvoices.get(key);
     unlistedInvoices.delete(key);
-    if (previous) plan.saved.push({ invoice: mergeDraft(previous, draft), previous });
-    else if (deletedKeys.has(key)) plan.skipped.push({ reason: 'deleted', invoice });
-    else plan.new.push({ invoice: draft });
+    if (previous) {
+      plan.saved.push({ invoice: mergeDraft(previous, draft), previous });
+    } else if (deletedKeys.has(key)) {
+      plan.skipped.push({ reason: 'deleted', invoice });
+    } else {
+      plan.new.push({ invoice: draft });
+    }
   }
 
   const exclusions = planExclusions(carrierExport.skippedRows, unlistedInvoices);

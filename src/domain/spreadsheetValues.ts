@@ -24,15 +24,21 @@ const AMOUNT_PATTERN =
   /^([-+(]?)(\d{1,9}|[1-9]\d{0,2}(?:[.,'’]\d{3}){1,2})(?:[.,](\d{1,2}|\d{4,}))?([-)]?)$/;
 
 function convertToGregorianYear(year: number): number {
-  if (year < 100) return year + 2000;
-  if (year < 1000) return year + ROC_YEAR_OFFSET;
+  if (year < 100) {
+    return year + 2000;
+  }
+  if (year < 1000) {
+    return year + ROC_YEAR_OFFSET;
+  }
   return year > MAX_YEAR ? year - BUDDHIST_YEAR_OFFSET : year;
 }
 
 /** A spreadsheet may format 20261003 as a number, or save a date as a five-digit day count. */
 function splitDate(text: string): string[] {
   const integer = Math.trunc(parseSpreadsheetAmount(text) ?? 0);
-  if (String(integer).length === 5) return addDaysToDate(SERIAL_DATE_EPOCH, integer).split('-');
+  if (String(integer).length === 5) {
+    return addDaysToDate(SERIAL_DATE_EPOCH, integer).split('-');
+  }
   const compactMatch = /^(\d{3,4})(\d{2})(\d{2})\b/.exec(String(integer || text));
   return compactMatch?.slice(1) ?? text.toLowerCase().match(DATE_PART_PATTERN) ?? [];
 }
@@ -50,9 +56,13 @@ export function parseSpreadsheetDate(text: string, dateOrder: DateOrder): string
 
 /** Parses `-24`, `(24)`, `NT$1,200` or `1.200,50`. Returns `null` for any other text. */
 export function parseSpreadsheetAmount(text: string): number | null {
-  if (/^-?\d{1,9}$/.test(text)) return Number(text);
+  if (/^-?\d{1,9}$/.test(text)) {
+    return Number(text);
+  }
   const match = AMOUNT_PATTERN.exec(normalizeTypedCode(text).replace(/NTD?|TWD|[$元]/g, ''));
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   const [, sign, integerText = '', fractionText = '0', suffix] = match;
   const amount = Number(`${integerText.replace(/\D/g, '')}.${fractionText}`);
   return sign === '-' || suffix ? -amount : amount;

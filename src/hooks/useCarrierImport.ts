@@ -34,7 +34,9 @@ export function useCarrierImport(): CarrierImportFlow {
     setActiveTask('reading');
     try {
       const preview = await previewCarrierImport(services);
-      if (preview) setState({ step: 'preview', preview });
+      if (preview) {
+        setState({ step: 'preview', preview });
+      }
     } catch (cause) {
       const error =
         cause instanceof CarrierExportError ? cause : new CarrierExportError('unreadable');

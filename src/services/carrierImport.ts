@@ -36,8 +36,12 @@ export async function previewCarrierImport({
   database,
 }: CoreServices): Promise<CarrierImportPreview | null> {
   const file = await adapters.filePicker.pickFile(MAX_EXPORT_MEGABYTES * 1024 * 1024);
-  if (!file) return null;
-  if (!file.bytes) throw new CarrierExportError('tooLarge', file.name);
+  if (!file) {
+    return null;
+  }
+  if (!file.bytes) {
+    throw new CarrierExportError('tooLarge', file.name);
+  }
 
   const carrierExport = parseCarrierExport(new TextDecoder().decode(file.bytes));
   const plan = await database.read((executor) => readImportPlan(executor, carrierExport));

@@ -32,7 +32,9 @@ export function createCloudPrizeServices({
 
   /** Each refresh triggers another check, so repeating it would loop while /periods is stale. */
   async function refreshPeriodsOnce(serverVersion: string): Promise<void> {
-    if (refreshedVersions.has(serverVersion)) return;
+    if (refreshedVersions.has(serverVersion)) {
+      return;
+    }
     refreshedVersions.add(serverVersion);
     await refreshPeriods();
   }
@@ -45,7 +47,9 @@ export function createCloudPrizeServices({
 
     for (const prefixes of splitIntoBatches([...numbersByPrefix.keys()].sort(), MAX_PREFIX_COUNT)) {
       const { data } = await lookUpCloudPrizes({ client: apiClient, body: { periodId, prefixes } });
-      if (data.cloudPrizeVersion !== version) return refreshPeriodsOnce(data.cloudPrizeVersion);
+      if (data.cloudPrizeVersion !== version) {
+        return refreshPeriodsOnce(data.cloudPrizeVersion);
+      }
 
       const amounts = indexCloudPrizeAmounts(data.prizes);
       await saveCloudPrizeOutcomes(

@@ -5,8 +5,12 @@ export class FakeFilePicker implements FilePicker {
   selection: string | Uint8Array | Error | null = null;
 
   async pickFile(maxByteCount: number): Promise<PickedFile | null> {
-    if (this.selection === null) return null;
-    if (this.selection instanceof Error) throw this.selection;
+    if (this.selection === null) {
+      return null;
+    }
+    if (this.selection instanceof Error) {
+      throw this.selection;
+    }
     const bytes = Buffer.from(this.selection);
     return { name: 'invoices.csv', bytes: bytes.length > maxByteCount ? null : bytes };
   }

@@ -8,7 +8,9 @@ export const deviceFilePicker: FilePicker = {
     // No type filter: mail and file apps label CSV files with many different MIME types.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     const asset = assets?.[0];
-    if (!asset) return null;
+    if (!asset) {
+      return null;
+    }
 
     const cachedCopy = new File(asset.uri);
     try {

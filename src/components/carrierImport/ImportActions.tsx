@@ -16,7 +16,9 @@ export function ImportActions({ flow, onDone }: ImportActionsProps): ReactElemen
   const { t } = useTranslation();
   const { state, activeTask, chooseFile, confirmImport } = flow;
 
-  if (state.step === 'done') return <Button label={t('common.done')} onPress={onDone} />;
+  if (state.step === 'done') {
+    return <Button label={t('common.done')} onPress={onDone} />;
+  }
 
   const preview = state.step === 'preview' && hasChanges(state.preview.plan) ? state.preview : null;
   return (

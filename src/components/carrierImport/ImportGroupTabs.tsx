@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
 import { type CarrierImportPlan, IMPORT_GROUPS, type ImportGroup } from '@/domain/carrierImport';
 import { useFormatters } from '@/hooks/useFormatters';
 import { colors, radii, spacing } from '@/theme';
+
+/** At a font scale of 1. With larger text the tabs wrap instead of their words. */
+const MIN_TAB_WIDTH = 84;
 
 interface ImportGroupTabsProps {
   plan: CarrierImportPlan;
@@ -17,6 +20,7 @@ interface ImportGroupTabsProps {
 export function ImportGroupTabs({ plan, value, onChange }: ImportGroupTabsProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const flexBasis = MIN_TAB_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <View role="radiogroup" aria-label={t('carrierImport.preview.filter')} style={styles.tabs}>
@@ -31,7 +35,7 @@ export function ImportGroupTabs({ plan, value, onChange }: ImportGroupTabsProps)
             aria-label={`${label}: ${entryCount}`}
             aria-checked={isSelected}
             onPress={() => onChange(group)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[styles.tab, { flexBasis }, isSelected && styles.selectedTab]}
           >
             <Text variant="title" font="bold" color={isSelected ? 'onPaper' : 'text'}>
               {entryCount}
@@ -50,9 +54,8 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   tab: {
     flexGrow: 1,
-    minWidth: '28%',
     alignItems: 'center',
-    paddingHorizontal: spacing.small,
+    paddingHorizontal: spacing.tiny,
     paddingVertical: spacing.gap,
     borderRadius: radii.card,
     backgroundColor: colors.surface,

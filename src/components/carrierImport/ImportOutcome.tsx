@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { RecentPeriods } from '@/components/invoices/RecentPeriods';
 import { EmptyState } from '@/components/ui';
@@ -19,12 +20,14 @@ export function ImportOutcome({ importedCount }: ImportOutcomeProps): ReactEleme
 
   return (
     <>
-      <EmptyState
-        icon="checkmark-circle-outline"
-        tone="success"
-        title={title}
-        message={t('carrierImport.done.message')}
-      />
+      <View>
+        <EmptyState
+          icon="checkmark-circle-outline"
+          tone="success"
+          title={title}
+          message={t('carrierImport.done.message')}
+        />
+      </View>
       <RecentPeriods />
     </>
   );

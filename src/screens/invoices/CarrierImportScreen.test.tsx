@@ -1,12 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { TestApp } from '@test/createTestApp';
 import { buildDownloadExport, readSampleExport } from '@test/factories/carrierExport';
 import { buildInvoice, buildInvoices } from '@test/factories/invoice';
 import type { FakeFilePicker } from '@test/fakes/FakeFilePicker';
-import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 import { createSeededApp } from '@test/seedRecords';
+import { flushUpdates, pressButton, pressControl } from '@test/userActions';
 
 const SAVED_NUMBER = 'XY12345678';
 
@@ -18,6 +18,7 @@ async function chooseFile(selection: FakeFilePicker['selection']) {
   app.adapters.filePicker.selection = selection;
   await pressButton(/Import carrier invoices/);
   await pressButton('Choose the file');
+  await flushUpdates();
 }
 
 test('shows the results after an import', async () => {
@@ -32,7 +33,7 @@ test('shows the results after an import', async () => {
 test('the preview says why an invoice is skipped', async () => {
   await chooseFile(readSampleExport('monthly'));
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Skipped: 1' }));
+  await pressControl('radio', 'Skipped: 1');
 
   expect(await screen.findByText('The store canceled this invoice')).toBeOnTheScreen();
 });
