@@ -90,6 +90,9 @@ class WinningPeriodForm(forms.ModelForm):  # type: ignore[type-arg]
         model = WinningPeriod
         fields = ["period_id", *NUMBER_FIELD_NAMES, *DATE_FIELD_NAMES, "is_published"]
         field_classes = dict.fromkeys(DATE_FIELD_NAMES, TaiwanDateField)
+        error_messages = {
+            "period_id": {"unique": "This period already has numbers. Open it from the list."}
+        }
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)

@@ -54,11 +54,15 @@ def get_latest_drawn_period_id(today: date) -> str:
 
 
 def format_period(period_id: str) -> str:
-    """Format `2026-09` as `Sep–Oct 2026 (115年09-10月)`."""
+    return "{} ({})".format(*get_period_names(period_id))
+
+
+def get_period_names(period_id: str) -> tuple[str, str]:
+    """Return `Sep–Oct 2026` and `115年09-10月` for `2026-09`."""
     start = get_period_start(period_id)
     month_names = f"{calendar.month_abbr[start.month]}–{calendar.month_abbr[start.month + 1]}"
     roc_period = f"{start.year - ROC_YEAR_OFFSET}年{start.month:02}-{start.month + 1:02}月"
-    return f"{month_names} {start.year} ({roc_period})"
+    return f"{month_names} {start.year}", roc_period
 
 
 def find_period_id(text: str) -> str | None:

@@ -13,6 +13,7 @@ from django.views.decorators.http import require_POST
 from kombu.exceptions import OperationalError
 from unfold.admin import ModelAdmin
 
+from lottery.admin.rendering import render_period
 from lottery.forms import CloudPrizeListForm
 from lottery.models import CloudPrizeList, WinningPeriod
 from lottery.services.cloud_prize_lists import (
@@ -26,7 +27,7 @@ from lottery.tasks import load_cloud_prize_list
 @admin.register(CloudPrizeList)
 class CloudPrizeListAdmin(ModelAdmin):
     form = CloudPrizeListForm
-    list_display = ["period", "amount_twd", "get_load_status", "file_name", "created_at"]
+    list_display = ["get_period", "amount_twd", "get_load_status", "file_name", "created_at"]
     list_display_links = None
     list_select_related = ["period"]
     list_filter = ["status", "amount_twd", ("period", admin.RelatedOnlyFieldListFilter)]
@@ -36,6 +37,10 @@ class CloudPrizeListAdmin(ModelAdmin):
 
     class Media:
         css = {"all": ["lottery/admin.css"]}
+
+    @admin.display(description="Period", ordering="period_id")
+    def get_period(self, prize_list: CloudPrizeList) -> str:
+        return render_period(prize_list.period_id)
 
     @admin.display(description="Status", ordering="status")
     def get_load_status(self, prize_list: CloudPrizeList) -> str:

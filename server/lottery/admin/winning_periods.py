@@ -4,10 +4,10 @@ from django.contrib import admin, messages
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
-from django.utils.html import format_html
 
 from core.admin.file_import import FileImportAdmin
 from core.admin.labels import render_label
+from lottery.admin.rendering import render_numbers, render_period
 from lottery.forms import (
     DATE_FIELD_NAMES,
     NUMBER_FIELD_NAMES,
@@ -70,7 +70,7 @@ class WinningPeriodAdmin(FileImportAdmin):
 
     @admin.display(description="Period", ordering="period_id")
     def get_period(self, period: WinningPeriod) -> str:
-        return str(period)
+        return render_period(period.period_id)
 
     @admin.display(description="Status", ordering="is_published")
     def get_publication_status(self, period: WinningPeriod) -> str:
@@ -80,15 +80,15 @@ class WinningPeriodAdmin(FileImportAdmin):
 
     @admin.display(description="Special")
     def get_special(self, period: WinningPeriod) -> str:
-        return _render_numbers([period.special])
+        return render_numbers([period.special])
 
     @admin.display(description="Grand")
     def get_grand(self, period: WinningPeriod) -> str:
-        return _render_numbers([period.grand])
+        return render_numbers([period.grand])
 
     @admin.display(description="First and extra sixth")
     def get_first(self, period: WinningPeriod) -> str:
-        return _render_numbers([*period.first, *period.extra_sixth])
+        return render_numbers([*period.first, *period.extra_sixth])
 
     @admin.display(description="Cloud prizes")
     def get_cloud_prize_status(self, period: WinningPeriod) -> str | None:
@@ -106,7 +106,3 @@ class WinningPeriodAdmin(FileImportAdmin):
             messages.warning(
                 request, f"{obj} is not drawn until {obj.draw_date}. Check the selected period."
             )
-
-
-def _render_numbers(numbers: list[str]) -> str:
-    return format_html('<span class="winning-number">{}</span>', " ".join(numbers))

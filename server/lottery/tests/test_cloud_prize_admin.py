@@ -37,6 +37,13 @@ def test_upload_stays_queued_with_a_message_when_redis_is_down(operator_client, 
     assert CloudPrizeList.objects.get().status == "queued"
 
 
+def test_loaded_list_is_read_only(operator_client, period):
+    change_url = f"{LIST_URL}{load_list(period, b'AA11111111').pk}/change/"
+
+    assert operator_client.get(change_url).status_code == 200
+    assert operator_client.post(change_url, {"amount_twd": 800}).status_code == 403
+
+
 def test_loading_list_shows_its_progress(operator_client, period):
     queue_list(period, b"AA11111111")
     CloudPrizeList.objects.update(status="loading", progress_percent=40, number_count=1_740_000)

@@ -3,6 +3,17 @@
   letter-spacing: 0.04em;
 }
 
+.period-name,
+.field-amount_twd {
+  white-space: nowrap;
+}
+
+.period-name small {
+  color: var(--color-base-400);
+  display: block;
+  font-size: 12px;
+}
+
 .load-status {
   align-items: center;
   display: flex;
@@ -12,7 +23,23 @@
   white-space: normal;
 }
 
-.load-status progress,
+.load-status progress {
+  appearance: none;
+  background: var(--color-base-700);
+  border-radius: 3px;
+  height: 6px;
+  overflow: hidden;
+  width: 120px;
+}
+
+.load-status progress::-webkit-progress-bar {
+  background: none;
+}
+
+.load-status progress::-webkit-progress-value {
+  background: var(--color-primary-600);
+}
+
 .incomplete-period input {
   accent-color: var(--color-primary-600);
 }
