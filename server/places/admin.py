@@ -36,6 +36,7 @@ class PlaceAdmin(FileImportAdmin):
 
     list_display = ["name", "chinese_name", "category", "address", "source"]
     list_filter = ["category", "halal_certification"]
+    list_per_page = 50
     search_fields = ["name", "chinese_name", "address", "chinese_address"]
     # The order of the index `place_name`. The two options below avoid counting the whole table.
     ordering = ["name", "id"]

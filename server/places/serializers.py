@@ -4,29 +4,35 @@ from core.serializers import OpenEnumField
 from places.geography import BoundingBox
 from places.models import HalalCertification, Place, PlaceCategory
 
-MAX_BOX_SIDE_DEGREES = 3
+MAX_BOX_SIDE_DEGREES = 4
 MAX_PLACE_COUNT = 200
 
 
 class PlaceSerializer(serializers.ModelSerializer[Place]):
     category = OpenEnumField(choices=PlaceCategory.choices)
-    halal_certification = OpenEnumField(choices=HalalCertification.choices)
+    halalCertification = OpenEnumField(  # noqa: N815
+        choices=HalalCertification.choices, source="halal_certification"
+    )
 
     class Meta:
         model = Place
         fields = [
             "id",
             "name",
-            "chinese_name",
+            "chineseName",
             "category",
             "lat",
             "lng",
             "address",
-            "chinese_address",
-            "halal_certification",
+            "chineseAddress",
+            "halalCertification",
             "source",
         ]
         read_only_fields = fields
+        extra_kwargs = {
+            "chineseName": {"source": "chinese_name"},
+            "chineseAddress": {"source": "chinese_address"},
+        }
 
 
 class PlaceSearchSerializer(serializers.Serializer[None]):

@@ -1,5 +1,6 @@
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import mixins, viewsets
+from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -17,6 +18,8 @@ from places.serializers import PlaceSearchSerializer, PlaceSerializer
 class PlaceViewSet(mixins.RetrieveModelMixin, viewsets.GenericViewSet[Place]):
     queryset = Place.objects.all()
     serializer_class = PlaceSerializer
+    # The serializer has camelCase names: converting the keys of 200 places outlasts the search.
+    renderer_classes = [JSONRenderer]
 
     @extend_schema(
         operation_id="listPlaces",

@@ -26,8 +26,10 @@ CERTIFICATION_PATTERNS = {
 class PlaceRecord:
     import_key: uuid.UUID
     osm_key: uuid.UUID | None
+    name: str
+    position: Position
     # Only the fields that the row states, so that an empty cell never erases a stored value.
-    values: dict[str, str | float]
+    optional_values: dict[str, str]
 
 
 def parse_place_record(row: TableRow) -> PlaceRecord:
@@ -46,15 +48,13 @@ def parse_place_record(row: TableRow) -> PlaceRecord:
         lng_text=cells["lng"],
         address=cells["city"] + texts["chinese_address"],
     )
-    values: dict[str, str | float] = {
-        **texts,
-        **position._asdict(),
-        "halal_certification": parse_certification(cells["halal_certification"]),
-    }
+    texts["halal_certification"] = parse_certification(cells["halal_certification"])
     return PlaceRecord(
         import_key=build_import_key(cells["name"], position),
         osm_key=build_osm_key(cells["osm_id"]),
-        values={field: value for field, value in values.items() if value},
+        name=texts.pop("name"),
+        position=position,
+        optional_values={field: text for field, text in texts.items() if text},
     )
 
 

@@ -2,16 +2,15 @@
 
 import uuid
 from collections import Counter
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from dataclasses import dataclass
-from itertools import islice
 
 from django.db import connection, transaction
-from django.db.models import Q
 
 from core.imports import FileImporter, ImportFileError, ImportReport
 from core.tables import TableRow
 from places.importing.coordinates import RowError
+from places.importing.matching import lock_stored_places, rekey_moved_places
 from places.importing.readers import MAX_FILE_MEGABYTES, read_place_rows
 from places.importing.records import PlaceRecord, parse_place_record
 from places.models import MAX_TEXT_LENGTH, HalalCertification, Place, PlaceCategory
@@ -27,13 +26,10 @@ class PlaceImportReport(ImportReport):
 
     repeated_count: int = 0
 
-    @property
-    def valid_count(self) -> int:
-        return self.created_count + self.updated_count + self.unchanged_count + self.repeated_count
-
     def format_summary(self) -> str:
+        place_count = self.created_count + self.updated_count + self.unchanged_count
         return (
-            f"Valid rows: {self.valid_count:,} ({self.created_count:,} created, "
+            f"Valid rows: {place_count + self.repeated_count:,} ({self.created_count:,} created, "
             f"{self.updated_count:,} updated, {self.unchanged_count:,} unchanged, "
             f"{self.repeated_count:,} repeated). "
             f"Invalid rows: {len(self.skipped_rows) - self.repeated_count:,}."
@@ -47,19 +43,29 @@ def import_places(
     """Create or update a place per valid row. Raise `ImportFileError` if there is no such row."""
     if len(source) > MAX_TEXT_LENGTH:
         raise ImportFileError(f"source is longer than {MAX_TEXT_LENGTH} characters.")
-    rows = read_place_rows(content=data, name_column=name_column)
+    records, skipped_rows, repeated_count = parse_rows(
+        read_place_rows(content=data, name_column=name_column)
+    )
+    if not records:
+        raise ImportFileError("\n".join(["The file has no valid row.", *skipped_rows]))
+
     with connection.cursor() as cursor:
         # Serializes imports, so that two files that share a place cannot both create it.
         cursor.execute("SELECT pg_advisory_xact_lock(hashtext('import_places'))")
+    rekey_moved_places(records, category)
     counts: Counter[str] = Counter()
-    skipped_rows: list[str] = []
-    records = parse_distinct_records(rows, counts, skipped_rows)
-    while batch := list(islice(records, BATCH_SIZE)):
-        counts.update(save_records(batch, category, source))
-    report = PlaceImportReport(**counts, skipped_rows=skipped_rows)
-    if not report.valid_count:
-        raise ImportFileError("\n".join(["The file has no valid row.", *skipped_rows]))
-    return report
+    for start in range(0, len(records), BATCH_SIZE):
+        counts += save_records(records[start : start + BATCH_SIZE], category, source)
+    with connection.cursor() as cursor:
+        # With stale statistics, the search would sort a whole category instead of using its index.
+        cursor.execute(f"ANALYZE {Place._meta.db_table} (category)")
+    return PlaceImportReport(
+        created_count=counts["created"],
+        updated_count=counts["updated"],
+        unchanged_count=counts["unchanged"],
+        repeated_count=repeated_count,
+        skipped_rows=skipped_rows,
+    )
 
 
 PLACE_IMPORTER = FileImporter(
@@ -67,10 +73,9 @@ PLACE_IMPORTER = FileImporter(
 )
 
 
-def parse_distinct_records(
-    rows: Iterable[TableRow], counts: Counter[str], skipped_rows: list[str]
-) -> Iterator[PlaceRecord]:
-    """Yield each place once, and add the invalid and repeated rows to `skipped_rows`."""
+def parse_rows(rows: Iterable[TableRow]) -> tuple[list[PlaceRecord], list[str], int]:
+    """Return the distinct records, a line per skipped row, and the count of repeated rows."""
+    records, skipped_rows, repeated_count = [], [], 0
     first_row_numbers: dict[uuid.UUID, int] = {}
     for row in rows:
         try:
@@ -81,10 +86,11 @@ def parse_distinct_records(
         keys = filter(None, (record.import_key, record.osm_key))
         first_row_number = min(first_row_numbers.setdefault(key, row.number) for key in keys)
         if first_row_number == row.number:
-            yield record
+            records.append(record)
         else:
-            counts["repeated_count"] += 1
+            repeated_count += 1
             skipped_rows.append(f"Row {row.number}: same place as row {first_row_number}.")
+    return records, skipped_rows, repeated_count
 
 
 def save_records(records: list[PlaceRecord], category: str, source: str) -> Counter[str]:
@@ -94,17 +100,22 @@ def save_records(records: list[PlaceRecord], category: str, source: str) -> Coun
     for record in records:
         stored_place = stored_places.get(record.import_key) or stored_places.get(record.osm_key)
         place = stored_place or Place()
-        values = record.values | {"category": category}
+        values = {
+            "name": record.name,
+            "category": category,
+            **record.position._asdict(),
+            **record.optional_values,
+        }
         if credit := source or (OSM_CREDIT if record.osm_key else ""):
             values["source"] = credit
         if not apply_values(place, values):
-            counts["unchanged_count"] += 1
+            counts["unchanged"] += 1
             continue
         place.import_key = record.import_key
         if record.osm_key and record.osm_key not in stored_places:
             place.osm_key = record.osm_key
         changed_places[place.id] = place
-        counts["updated_count" if stored_place else "created_count"] += 1
+        counts["updated" if stored_place else "created"] += 1
     Place.objects.bulk_create(
         changed_places.values(),
         update_conflicts=True,
@@ -112,15 +123,6 @@ def save_records(records: list[PlaceRecord], category: str, source: str) -> Coun
         update_fields=UPDATE_FIELDS,
     )
     return counts
-
-
-def lock_stored_places(records: list[PlaceRecord]) -> dict[uuid.UUID | None, Place]:
-    """Return the places that `records` identify, under each of their keys."""
-    places = Place.objects.select_for_update().filter(
-        Q(import_key__in=[record.import_key for record in records])
-        | Q(osm_key__in=[record.osm_key for record in records if record.osm_key])
-    )
-    return {key: place for place in places for key in (place.import_key, place.osm_key) if key}
 
 
 def apply_values(place: Place, values: dict[str, str | float]) -> bool:

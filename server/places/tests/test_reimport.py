@@ -33,6 +33,32 @@ def test_changed_row_updates_the_place_under_its_id():
     assert Place.objects.values_list("id", "address").get() == (place_id, "New Rd.")
 
 
+def test_slightly_moved_place_keeps_its_id():
+    import_text(CSV_TEXT)
+    place_id = Place.objects.get().id
+
+    import_text(CSV_TEXT.replace("25,", "24.9999,"))
+
+    assert Place.objects.values_list("id", "lat").get() == (place_id, 24.9999)
+
+
+@pytest.mark.parametrize(
+    "rows",
+    [
+        pytest.param("Shop,25.001,121.5", id="farther than a move"),
+        pytest.param("Shop,25.0001,121.5\nShop,25,121.5", id="listed beside the stored one"),
+    ],
+)
+def test_second_place_of_a_name_is_added(rows):
+    import_text(CSV_TEXT)
+    place = Place.objects.get()
+
+    report = import_text(f"name,lat,lng\n{rows}")
+
+    assert report.created_count == 1
+    assert Place.objects.get(lat=25) == place
+
+
 def test_renamed_and_moved_osm_element_keeps_its_id():
     import_osm_node("Old name", lat=25)
     place_id = Place.objects.get().id
