@@ -9,7 +9,7 @@ import {
 } from './searchArea';
 
 /** A shorter move of the user or the map would return nearly the same places. */
-const MIN_MOVE_METERS = 250;
+const MIN_MOVE_METERS = 400;
 
 export interface MapState {
   category: PlaceCategory | null;
@@ -62,12 +62,13 @@ function suggestCamera(state: MapState, camera: MapCamera): MapState {
 
 export function reduceMapState(state: MapState, action: MapAction): MapState {
   const { area, origin, pannedCenter } = state;
-  const isWide = area?.radiusMeters === WIDE_RADIUS_METERS;
   switch (action.type) {
     case 'setOrigin': {
       const nextState = { ...state, origin: action.origin };
-      return state.isAreaAroundOrigin && !isWide && isAwayFromArea(state, action.origin)
-        ? suggestCamera(setArea(nextState, action.origin), { center: action.origin })
+      return state.isAreaAroundOrigin && isAwayFromArea(state, action.origin)
+        ? suggestCamera(setArea(nextState, action.origin, area?.radiusMeters), {
+            center: action.origin,
+          })
         : nextState;
     }
     case 'recenter': {
@@ -96,7 +97,9 @@ export function reduceMapState(state: MapState, action: MapAction): MapState {
       return area ? suggestCamera(state, framePlaces(area, action.places)) : state;
     case 'selectCategory': {
       const nextState = { ...state, category: action.category, selectedPlace: null };
-      return isWide ? setArea(nextState, area.center) : nextState;
+      return area?.radiusMeters === WIDE_RADIUS_METERS
+        ? setArea(nextState, area.center)
+        : nextState;
     }
     case 'selectPlace':
       return {

@@ -6,7 +6,7 @@ import type { Position } from '@/domain/distance';
 import { colors } from '@/theme';
 
 import { getPointsPerDegree, type Projection, projectPosition } from './projection';
-import { ISLANDS, MAIN_ROADS, PARKS, RIVERS, STREETS } from './shapes';
+import { buildStreets, ISLANDS, MAIN_ROADS, PARKS, RIVERS, SEA } from './shapes';
 
 interface SchematicDrawingProps {
   projection: Projection;
@@ -15,10 +15,10 @@ interface SchematicDrawingProps {
 
 const MAP_COLORS = {
   water: '#1C3446',
-  land: '#202020',
+  land: '#1E1E1E',
   park: '#213A2B',
-  street: '#2B2B2B',
-  road: '#383838',
+  street: '#292929',
+  road: '#323232',
 };
 const RIVER_WIDTH_DEGREES = 0.003;
 const ROAD_WIDTH_DEGREES = 0.0004;
@@ -40,11 +40,14 @@ export function SchematicDrawing({
 
   return (
     <Svg width="100%" height="100%">
-      <Rect width="100%" height="100%" fill={MAP_COLORS.water} />
-      <Path d={buildPath(ISLANDS)} fill={MAP_COLORS.land} />
+      <Rect width="100%" height="100%" fill={MAP_COLORS.land} />
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {projection.zoom > MIN_STREET_ZOOM && (
-          <Path d={buildPath(STREETS)} stroke={MAP_COLORS.street} strokeWidth={2} />
+          <Path
+            d={buildPath(buildStreets(projection.center))}
+            stroke={MAP_COLORS.street}
+            strokeWidth={2}
+          />
         )}
         <Path d={buildPath(PARKS)} fill={MAP_COLORS.park} />
         <Path
@@ -58,6 +61,7 @@ export function SchematicDrawing({
           strokeWidth={ROAD_WIDTH_DEGREES * scale}
         />
       </G>
+      <Path d={buildPath([SEA, ...ISLANDS])} fill={MAP_COLORS.water} fillRule="evenodd" />
       {userPoint && (
         <G fill={colors.info}>
           <Circle cx={userPoint.x} cy={userPoint.y} r={MARKER_RADII.userHalo} opacity={0.2} />

@@ -1,7 +1,9 @@
-/** A freehand approximation of Taiwan and Taipei. Each shape is a list of "lng,lat" vertices. */
+import type { Position } from '@/domain/distance';
+
+// A freehand approximation of Taiwan and Taipei. Each shape is a list of "lng,lat" vertices.
 
 export const ISLANDS = [
-  '121.54,25.3 121.75,25.16 122,25.01 121.83,24.8 121.89,24.55 121.63,24 121.4,23.1 121,22.6 120.85,21.9 120.7,21.95 120.58,22.35 120.3,22.52 120.04,23.08 120.16,23.72 120.6,24.42 121.04,25.05 121.38,25.16',
+  '121.54,25.3 121.75,25.16 122,25.01 121.83,24.8 121.89,24.55 121.63,24 121.4,23.1 121,22.6 120.85,21.9 120.7,21.95 120.58,22.35 120.3,22.52 120.04,23.08 120.16,23.72 120.6,24.42 120.91,24.85 121.04,25.05 121.38,25.16',
 ];
 
 export const RIVERS = [
@@ -35,12 +37,22 @@ export const MAIN_ROADS = [
   '121.51,25.0478 121.506,25.036 121.505,25.027',
 ];
 
-const STREET_SPACING_DEGREES = 0.0032;
+export const SEA = '100,10 140,10 140,40 100,40';
 
-export const STREETS = Array.from({ length: 60 }, (_, index) => {
-  const offset = index * STREET_SPACING_DEGREES;
-  return [
-    `121.44,${24.952 + offset} 121.63,${24.948 + offset}`,
-    `${121.438 + offset},24.95 ${121.442 + offset},25.14`,
-  ];
-}).flat();
+const STREET_SPACING_DEGREES = 0.0028;
+const STREET_COUNT_PER_SIDE = 40;
+
+/** Returns the part around `center` of a street grid that covers all land. */
+export function buildStreets(center: Position): string[] {
+  const extent = STREET_COUNT_PER_SIDE * STREET_SPACING_DEGREES;
+  const south = center.lat - (center.lat % STREET_SPACING_DEGREES) - extent;
+  const west = center.lng - (center.lng % STREET_SPACING_DEGREES) - extent;
+  return Array.from({ length: 2 * STREET_COUNT_PER_SIDE }, (_, index) => {
+    const lat = south + index * STREET_SPACING_DEGREES;
+    const lng = west + index * STREET_SPACING_DEGREES;
+    return [
+      `${west},${lat} ${west + 2 * extent},${lat}`,
+      `${lng},${south} ${lng},${south + 2 * extent}`,
+    ];
+  }).flat();
+}

@@ -37,6 +37,7 @@ export function MapboxMap({
         paddingLeft: 0,
         paddingRight: 0,
       },
+      animationMode: 'easeTo',
       animationDuration: isMotionReduced ? 0 : CAMERA_ANIMATION_MS,
     });
   }

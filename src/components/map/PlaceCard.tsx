@@ -12,6 +12,7 @@ import { spacing } from '@/theme';
 
 import { PlaceActions } from './PlaceActions';
 import { PlaceSummary } from './PlaceSummary';
+import { PlaceTile } from './PlaceTile';
 
 interface PlaceCardProps {
   place: Place;
@@ -27,8 +28,9 @@ export function PlaceCard({ place, userLocation, onClose }: PlaceCardProps): Rea
 
   return (
     <BottomSheetScrollView contentContainerStyle={styles.card}>
-      <View style={styles.row}>
+      <View style={styles.header}>
         <PlaceSummary place={place} userLocation={userLocation} isHeading />
+        <FavoriteButton kind="place" content={place} title={place.name} />
         <IconButton icon="close" label={t('common.close')} color="textMuted" onPress={onClose} />
       </View>
       {hasHalalClaim(place) && (
@@ -38,21 +40,23 @@ export function PlaceCard({ place, userLocation, onClose }: PlaceCardProps): Rea
           message={t(`map.halalDetails.${halalCertification}`)}
         />
       )}
-      <View style={styles.row}>
-        <View style={styles.addresses}>
-          {address !== '' && address !== chineseAddress && (
-            <Text variant="caption" selectable>
-              {address}
-            </Text>
-          )}
-          {chineseAddress !== '' && (
-            <Text language="zh-Hant" selectable>
-              {chineseAddress}
-            </Text>
-          )}
+      {(address !== '' || chineseAddress !== '') && (
+        <View style={styles.addressRow}>
+          <PlaceTile category={place.category} />
+          <View style={styles.addresses}>
+            {address !== '' && address !== chineseAddress && (
+              <Text variant="caption" selectable>
+                {address}
+              </Text>
+            )}
+            {chineseAddress !== '' && (
+              <Text language="zh-Hant" selectable>
+                {chineseAddress}
+              </Text>
+            )}
+          </View>
         </View>
-        <FavoriteButton kind="place" content={place} title={place.name} />
-      </View>
+      )}
       <PlaceActions place={place} />
       {source !== '' && (
         <Text variant="label" color="textMuted">
@@ -65,6 +69,7 @@ export function PlaceCard({ place, userLocation, onClose }: PlaceCardProps): Rea
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.gap },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.gap },
+  addressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   addresses: { flex: 1, gap: spacing.tiny },
 });

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LoadFailure } from '@/components/content/LoadFailure';
-import { EmptyState, Skeleton } from '@/components/ui';
+import { Skeleton } from '@/components/ui';
 import { WIDE_RADIUS_METERS } from '@/domain/searchArea';
 import type { PlaceSearch } from '@/hooks/usePlaceSearch';
 import { fontSizes, sizes, spacing } from '@/theme';
 
 import { CATEGORY_APPEARANCES } from './categoryAppearances';
+import { SheetNotice } from './SheetNotice';
 
 interface PlaceListEmptyProps {
   search: PlaceSearch;
@@ -21,7 +21,15 @@ export function PlaceListEmpty({ search }: PlaceListEmptyProps): ReactElement {
   const { area, category, results, dispatch } = search;
 
   if (search.hasFailed) {
-    return <LoadFailure title={t('map.loadFailed')} onRetry={search.retrySearch} />;
+    return (
+      <SheetNotice
+        icon="cloud-offline-outline"
+        tone="prize"
+        title={t('map.loadFailed')}
+        message={t('content.connectionHint')}
+        action={{ label: t('common.retry'), onPress: search.retrySearch }}
+      />
+    );
   }
   if (!area || !results) {
     return (
@@ -45,11 +53,11 @@ export function PlaceListEmpty({ search }: PlaceListEmptyProps): ReactElement {
     onPress: () => dispatch({ type: 'widenArea' }),
   };
   return (
-    <EmptyState
+    <SheetNotice
       icon={icon}
       tone={tone}
       title={t('map.empty.title', { radiusKm: area.radiusMeters / 1000 })}
-      message={isWide ? t('map.empty.hint') : undefined}
+      message={t('map.empty.hint')}
       action={isWide ? undefined : widenAction}
     />
   );

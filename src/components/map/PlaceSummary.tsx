@@ -36,7 +36,7 @@ export function PlaceSummary({
 
   return (
     <View style={styles.summary}>
-      <PlaceTile category={place.category} />
+      {!isHeading && <PlaceTile category={place.category} />}
       <View style={styles.texts}>
         <Text
           role={isHeading ? 'heading' : undefined}

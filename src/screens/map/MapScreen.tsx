@@ -15,7 +15,7 @@ import { useMapRouteParams } from '@/hooks/useMapRouteParams';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 import { useUserLocation } from '@/hooks/useUserLocation';
 import type { TabScreenProps } from '@/navigation/types';
-import { colors } from '@/theme';
+import { colors, sizes } from '@/theme';
 
 export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactElement {
   const { t } = useTranslation();
@@ -91,5 +91,12 @@ export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  screen: {
+    flex: 1,
+    overflow: 'hidden',
+    // Separates the sheet from the tab bar, which has the same color.
+    borderBottomWidth: sizes.border,
+    borderColor: colors.background,
+    backgroundColor: colors.background,
+  },
 });
