@@ -42,3 +42,20 @@ export function matchesSearch(fields: string[], search: string): boolean {
     .split(/\s+/)
     .every((word) => foldedFields.includes(word));
 }
+
+/**
+ * Updates `olderMatches` from `newerItems`, the first pages of the unfiltered list. Those decide
+ * what exists in the time range that they cover; earlier matches are kept.
+ */
+export function mergeMatches<Item extends ContentItem>(
+  newerItems: Item[],
+  olderMatches: Item[],
+  isMatch: (item: Item) => boolean,
+): Item[] {
+  const newerIds = new Set(newerItems.map(({ id }) => id));
+  const rangeStartMs = Math.min(...newerItems.map(({ publishedAt }) => Date.parse(publishedAt)));
+  const earlierMatches = olderMatches.filter(
+    ({ id, publishedAt }) => !newerIds.has(id) && Date.parse(publishedAt) <= rangeStartMs,
+  );
+  return [...newerItems.filter(isMatch), ...earlierMatches];
+}

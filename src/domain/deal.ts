@@ -54,3 +54,14 @@ export function listDealSearchFields(deal: Deal): string[] {
   const { title, terms, merchant, merchantChineseName } = deal;
   return [...Object.values(title), ...Object.values(terms), merchant, merchantChineseName];
 }
+
+/** Formats ascending `weekdays` as "Mon–Fri" if three or more are all consecutive, else "Mon, Wed". */
+export function formatWeekdays(
+  weekdays: number[],
+  formatWeekday: (isoWeekday: number) => string,
+): string {
+  const [first, last] = [Math.min(...weekdays), Math.max(...weekdays)];
+  return weekdays.length >= 3 && last - first + 1 === weekdays.length
+    ? `${formatWeekday(first)}–${formatWeekday(last)}`
+    : weekdays.map(formatWeekday).join(', ');
+}

@@ -16,7 +16,7 @@ export interface HelpLine {
 export const EMERGENCY_LINES: HelpLine[] = [
   { number: '110', purpose: 'police', hours: 'allDay' },
   { number: '119', purpose: 'fireAndAmbulance', hours: 'allDay' },
-  { number: '112', purpose: 'withoutSim', hours: 'allDay' },
+  { number: '112', purpose: 'withoutSim' },
 ];
 
 export const ADVICE_LINES: HelpLine[] = [

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Deal, NewsItem } from '@/api/generated';
-import type { Favorite } from '@/domain/favorite';
+import type { Favorite, FavoriteKind } from '@/domain/favorite';
+import { type FavoriteEntry, favoriteSnapshotSchema } from '@/domain/favoriteEntry';
 
 /** Builds a deal as the server sends it. */
 export function buildDeal(overrides: Partial<Deal> = {}): Deal {
@@ -23,6 +24,13 @@ export function buildDeal(overrides: Partial<Deal> = {}): Deal {
     publishedAt: '2027-01-01T00:00:00Z',
     ...overrides,
   };
+}
+
+/** Builds deals titled "Deal 1", "Deal 2" and so on. */
+export function buildDeals(dealCount: number): Deal[] {
+  return Array.from({ length: dealCount }, (_, index) =>
+    buildDeal({ title: { en: `Deal ${index + 1}` } }),
+  );
 }
 
 /** Builds an article as the server sends it. */
@@ -50,4 +58,14 @@ export function buildFavorite(overrides: Partial<Favorite> = {}): Favorite {
     updatedAt: '2026-10-01T00:00:00.000Z',
     ...overrides,
   };
+}
+
+export function buildFavoriteEntry(
+  kind: FavoriteKind,
+  content: { id: string },
+  overrides: Partial<Favorite> = {},
+): FavoriteEntry {
+  const favorite = buildFavorite({ kind, refId: content.id, ...overrides });
+  const snapshot = { kind, content, etag: null, fetchedAt: favorite.savedAt };
+  return { favorite, snapshot: favoriteSnapshotSchema.parse(snapshot) };
 }

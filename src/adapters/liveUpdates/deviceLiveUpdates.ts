@@ -9,6 +9,9 @@ const SOCKET_URL = `${API_URL.replace(/^http/, 'ws').replace(/\/$/, '')}/live`;
 const INITIAL_BACKOFF_MS = 2_000;
 const MAX_BACKOFF_MS = 60_000;
 
+/** A connection that the server closes sooner counts as a failed attempt. */
+const STABLE_CONNECTION_MS = 3_000;
+
 const messageSchema = z.object({ topic: z.enum(LIVE_TOPICS) });
 
 /** Returns `null` for a malformed message and for a topic that this version does not know. */
@@ -23,18 +26,21 @@ function parseTopic(message: string): LiveTopic | null {
 /** Reconnects with jittered exponential backoff until the returned function is called. */
 function openSocket(listener: TopicListener): () => void {
   let socket: WebSocket;
-  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let backoffMs = INITIAL_BACKOFF_MS;
 
+  function handleStableConnection(isReconnection: boolean): void {
+    backoffMs = INITIAL_BACKOFF_MS;
+    if (isReconnection) {
+      // The server does not replay the messages sent while the socket was closed.
+      LIVE_TOPICS.forEach((topic) => listener(topic));
+    }
+  }
+
   function connectSocket(isReconnection: boolean): void {
-    let openedAtMs = Infinity;
     socket = new WebSocket(SOCKET_URL);
     socket.onopen = () => {
-      openedAtMs = Date.now();
-      if (isReconnection) {
-        // The server does not replay the messages sent while the socket was closed.
-        LIVE_TOPICS.forEach((topic) => listener(topic));
-      }
+      timer = setTimeout(() => handleStableConnection(isReconnection), STABLE_CONNECTION_MS);
     };
     socket.onmessage = ({ data }) => {
       const topic = parseTopic(data);
@@ -43,18 +49,15 @@ function openSocket(listener: TopicListener): () => void {
       }
     };
     socket.onclose = () => {
-      // A server that accepts and then closes each connection must not reset the backoff.
-      if (Date.now() - openedAtMs > MAX_BACKOFF_MS) {
-        backoffMs = INITIAL_BACKOFF_MS;
-      }
-      reconnectTimer = setTimeout(() => connectSocket(true), (backoffMs * (1 + Math.random())) / 2);
+      clearTimeout(timer);
+      timer = setTimeout(() => connectSocket(true), (backoffMs * (1 + Math.random())) / 2);
       backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS);
     };
   }
 
   connectSocket(false);
   return () => {
-    clearTimeout(reconnectTimer);
+    clearTimeout(timer);
     socket.onclose = null;
     socket.onmessage = null;
     // On Android, `close` has no effect on a socket that is still connecting.

@@ -5,7 +5,7 @@ import { EmptyState, Header, OfflineBanner, Screen } from '@/components/ui';
 import type { ContentItem, ContentTopic } from '@/domain/content';
 import type { ContentItemState } from '@/hooks/useContentItem';
 
-import { ContentSkeleton } from './ContentSkeleton';
+import { DetailSkeleton } from './DetailSkeleton';
 import { LoadFailure } from './LoadFailure';
 
 interface ContentDetailProps {
@@ -27,7 +27,7 @@ export function ContentDetail({
 }: ContentDetailProps): ReactElement {
   const { t } = useTranslation();
   const fallbackByCause = {
-    loading: <ContentSkeleton topic={topic} rowCount={1} />,
+    loading: <DetailSkeleton hasImage={topic === 'deals'} />,
     failed: <LoadFailure title={t(`${topic}.detailLoadFailed`)} onRetry={refreshItem} />,
     removed: (
       <EmptyState

@@ -10,7 +10,7 @@ import { ChipGroup, Header, OfflineBanner, PullToRefresh, Screen } from '@/compo
 import type { ContentItem } from '@/domain/content';
 import { useContentList } from '@/hooks/useContentList';
 import { useToday } from '@/hooks/useToday';
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { AdSlot } from './AdSlot';
 import { ContentListEmpty } from './ContentListEmpty';
@@ -85,7 +85,8 @@ export function ContentFeed<Item extends ContentItem>({
         ListFooterComponent={<ContentListFooter list={list} />}
         onEndReached={list.nextPageStatus === 'available' ? list.loadNextPage : undefined}
         refreshControl={<PullToRefresh onRefresh={list.refreshItems} />}
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: sizes.touchTarget }}
+        // Otherwise a newly published item is inserted above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}

@@ -8,8 +8,6 @@ import type { ContentListState } from '@/hooks/useContentList';
 import { ContentSkeleton } from './ContentSkeleton';
 import { LoadFailure } from './LoadFailure';
 
-const SKELETON_ROW_COUNT = 5;
-
 const ICON_BY_TOPIC: Record<ContentTopic, IconName> = {
   deals: 'pricetags-outline',
   news: 'newspaper-outline',
@@ -32,7 +30,7 @@ export function ContentListEmpty({
   const showAllAction = category && { label: t('content.showAll'), onPress: onClearCategory };
 
   if (emptyCause === 'loading') {
-    return <ContentSkeleton topic={topic} rowCount={SKELETON_ROW_COUNT} />;
+    return <ContentSkeleton topic={topic} />;
   }
   if (emptyCause === 'failed') {
     return <LoadFailure title={t(`${topic}.loadFailed`)} onRetry={refreshItems} />;

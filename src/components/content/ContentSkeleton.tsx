@@ -7,17 +7,18 @@ import { Card, Skeleton } from '@/components/ui';
 import type { ContentTopic } from '@/domain/content';
 import { fontSizes, spacing } from '@/theme';
 
+const ROW_COUNT = 5;
+
 interface ContentSkeletonProps {
   topic: ContentTopic;
-  rowCount: number;
 }
 
-export function ContentSkeleton({ topic, rowCount }: ContentSkeletonProps): ReactElement {
+export function ContentSkeleton({ topic }: ContentSkeletonProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.rows}>
-      {Array.from({ length: rowCount }, (_, rowIndex) => (
+      {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
         <Card key={rowIndex} style={topic === 'deals' && styles.dealRow}>
           {topic === 'deals' && (
             <Skeleton width={DEAL_THUMBNAIL_SIZE} height={DEAL_THUMBNAIL_SIZE} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TranslationNotice } from '@/components/content/TranslationNotice';
 import { Card, ListRow, SectionTitle, Text } from '@/components/ui';
-import type { Deal } from '@/domain/deal';
+import { type Deal, formatWeekdays } from '@/domain/deal';
 import { selectTranslation } from '@/domain/translatedText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -26,6 +26,7 @@ export function DealDetails({ deal }: DealDetailsProps): ReactElement {
   const today = useToday();
   const title = selectTranslation(deal.title, language);
   const terms = selectTranslation(deal.terms, language);
+  const termLines = terms.text.split('\n').filter((line) => line.trim() !== '');
   const dateRange = t('deals.dateRange', {
     from: formatDateWithYear(deal.validFrom),
     to: formatDateWithYear(deal.validTo),
@@ -65,18 +66,20 @@ export function DealDetails({ deal }: DealDetailsProps): ReactElement {
           <ListRow
             icon="time-outline"
             tone="prize"
-            title={deal.weekdays.map(formatWeekday).join(' · ')}
+            title={formatWeekdays(deal.weekdays, formatWeekday)}
             subtitle={t('deals.weekdays')}
           />
         )}
       </Card>
-      {terms.text !== '' && (
+      {termLines.length > 0 && (
         <>
           <SectionTitle>{t('deals.terms')}</SectionTitle>
           <Card>
-            <Text language={terms.language} selectable>
-              {terms.text}
-            </Text>
+            {termLines.map((line, lineIndex) => (
+              <Text key={lineIndex} language={terms.language} selectable>
+                {line}
+              </Text>
+            ))}
           </Card>
         </>
       )}

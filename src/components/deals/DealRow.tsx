@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ContentCard } from '@/components/content/ContentCard';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { Badge, Text } from '@/components/ui';
-import type { Deal } from '@/domain/deal';
+import { type Deal, formatWeekdays } from '@/domain/deal';
 import { selectTranslation } from '@/domain/translatedText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -35,7 +35,7 @@ export const DealRow = memo(function DealRow({ deal, today, onOpen }: DealRowPro
         <View style={styles.badges}>
           <DealBadge deal={deal} />
           {deal.weekdays.length > 0 && (
-            <Badge label={deal.weekdays.map(formatWeekday).join(' · ')} />
+            <Badge label={formatWeekdays(deal.weekdays, formatWeekday)} />
           )}
         </View>
         <Text font="bold" language={title.language} numberOfLines={3}>
@@ -50,7 +50,7 @@ export const DealRow = memo(function DealRow({ deal, today, onOpen }: DealRowPro
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.gap },
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.gap },
   texts: { flex: 1, gap: spacing.tiny },
   badges: {
     flexDirection: 'row',

@@ -33,28 +33,33 @@ export const FavoriteRow = memo(function FavoriteRow({
     <View style={styles.row}>
       {/* The key resets the swipe offset when FlashList recycles the row. */}
       <SwipeToRemove key={favorite.id} onRemove={() => removeEntry(entry)}>
-        <View style={styles.card}>
-          <Touchable style={styles.summary} onPress={() => onOpen(favorite)}>
-            <FavoriteTile entry={entry} />
-            <View style={styles.texts}>
-              <Text
-                font="bold"
-                color={snapshot?.kind === 'removed' ? 'textMuted' : 'text'}
-                language={title.language}
-                numberOfLines={3}
-              >
-                {title.text}
-              </Text>
-              {snapshot && <FavoriteCaption snapshot={snapshot} today={today} />}
-            </View>
-          </Touchable>
-          <IconButton
-            icon="star"
-            color="prize"
-            label={t('favorites.removeItem', { title: title.text })}
-            onPress={() => removeEntry(entry)}
-          />
-        </View>
+        {(isSwiping) => (
+          <View style={styles.card}>
+            <Touchable
+              style={styles.summary}
+              onPress={isSwiping ? undefined : () => onOpen(favorite)}
+            >
+              <FavoriteTile entry={entry} />
+              <View style={styles.texts}>
+                <Text
+                  font="bold"
+                  color={snapshot?.kind === 'removed' ? 'textMuted' : 'text'}
+                  language={title.language}
+                  numberOfLines={3}
+                >
+                  {title.text}
+                </Text>
+                {snapshot && <FavoriteCaption snapshot={snapshot} today={today} />}
+              </View>
+            </Touchable>
+            <IconButton
+              icon="star"
+              color="prize"
+              label={t('favorites.removeItem', { title: title.text })}
+              onPress={() => removeEntry(entry)}
+            />
+          </View>
+        )}
       </SwipeToRemove>
     </View>
   );

@@ -16,7 +16,7 @@ export function FavoritesEmpty({ loadStatus, onBrowseDeals }: FavoritesEmptyProp
   const { reloadFavorites } = useServices();
 
   if (loadStatus === 'pending') {
-    return <ContentSkeleton topic="deals" rowCount={3} />;
+    return <ContentSkeleton topic="deals" />;
   }
   if (loadStatus === 'failed') {
     return (

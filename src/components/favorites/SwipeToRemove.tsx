@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -11,12 +11,14 @@ const REMOVAL_THRESHOLD = 96;
 interface SwipeToRemoveProps {
   /** The row slides back when this resolves to `false`. */
   onRemove(): Promise<boolean>;
-  children: ReactNode;
+  /** `isSwiping` lets the row ignore a press that ends a drag. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   async function handleSwipe(): Promise<void> {
     if (!(await onRemove())) {
@@ -40,9 +42,11 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
           </Text>
         </View>
       )}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleSwipe}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

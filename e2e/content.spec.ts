@@ -1,0 +1,118 @@
+import type { AppDriver } from './support/AppDriver';
+import { getStars, searchFeed, selectCategory, starRow } from './support/content';
+import { API_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+
+const FIRST_DEAL = 'Brown sugar milk tea, large';
+const DRINK_DEALS = [FIRST_DEAL, 'Passion fruit green tea', 'Iced matcha latte'];
+const FIRST_ARTICLE = 'How to read your payslip and check overtime';
+
+/** Opens a feed and returns the response to its list request. */
+async function openFeed(app: AppDriver, topic: 'deals' | 'news') {
+  const response = app.page.waitForResponse(`${API_URL}/${topic}?*`);
+  await app.openTab(topic);
+  await expect(getStars(app).first()).toBeVisible();
+  return response;
+}
+
+async function restartWithCache(app: AppDriver, topic: 'deals' | 'news') {
+  await openFeed(app, topic);
+  // SQLite writes are queued, so the list is stored once a later star is.
+  await starRow(app, 0);
+  await app.restartApp();
+}
+
+test.beforeEach(({ app }) => app.completeFirstRun());
+
+test('acceptance check 6: the drink category lists only drink-shop deals', async ({ app }) => {
+  await openFeed(app, 'deals');
+  await expect(app.getText('Fried chicken lunch set')).toBeVisible();
+
+  await selectCategory(app, 'Drink');
+
+  await expect(getStars(app)).toHaveCount(DRINK_DEALS.length);
+  for (const title of DRINK_DEALS) {
+    await expect(app.getText(title)).toBeVisible();
+  }
+});
+
+test('acceptance check 12: in airplane mode, News shows its cache and the Offline banner', async ({
+  app,
+  context,
+}) => {
+  await restartWithCache(app, 'news');
+
+  await context.setOffline(true);
+  await app.openTab('news');
+
+  await expect(app.getText(/^Offline · as of Jan 8, 12:\d\d$/)).toBeVisible();
+  await expect(app.getText(FIRST_ARTICLE)).toBeVisible();
+});
+
+test('a deal published in the admin appears in an open app', async ({ app, server }) => {
+  await openFeed(app, 'deals');
+  const admin = await server.openAdmin();
+
+  await admin.goto('/admin/deals/deal/add/');
+  await admin.locator('[name=merchant]').fill('Taro House');
+  await admin.locator('[name=category]').selectOption('drink');
+  await admin.locator('[name=title_en]').fill('Taro milk');
+  await admin.locator('[name=valid_from]').fill('2027-01-08');
+  await admin.locator('[name=valid_to]').fill('2027-01-31');
+  await admin.locator('[name=is_published]').check();
+  await admin.locator('[name=_save]').click();
+
+  await expect(app.getText('Taro milk')).toBeInViewport();
+});
+
+for (const topic of ['deals', 'news'] as const) {
+  test(`an unchanged refresh of ${topic} transfers no body`, async ({ app }) => {
+    await restartWithCache(app, topic);
+
+    const response = await openFeed(app, topic);
+
+    expect(response.status()).toBe(304);
+  });
+}
+
+test.describe('with the seed behind a page of newer deals', () => {
+  test.beforeEach(async ({ app, server }) => {
+    await server.runPython(`
+from django.utils import timezone
+from deals.tests.factories import DealFactory
+DealFactory.create_batch(30, published_at=timezone.now())`);
+    await openFeed(app, 'deals');
+  });
+
+  test('scrolling loads the following pages', async ({ app, page }) => {
+    await getStars(app).first().hover();
+
+    await expect(async () => {
+      await page.mouse.wheel(0, 2000);
+      await expect(app.getText('Mango shaved ice')).toBeInViewport({ timeout: 500 });
+    }).toPass({ timeout: 30_000 });
+  });
+
+  test('search finds a deal that is not loaded', async ({ app }) => {
+    await searchFeed(app, 'BANH MI');
+
+    await expect(getStars(app)).toHaveCount(1);
+    await expect(app.getText('Grilled chicken bánh mì')).toBeVisible();
+  });
+});
+
+test('a swipe removes a favorite, and Undo restores it', async ({ app, page }) => {
+  await openFeed(app, 'deals');
+  await starRow(app, 0);
+  await app.openMoreScreen('favorites');
+  const { y } = (await app.getText(FIRST_DEAL).boundingBox())!;
+
+  await page.mouse.move(300, y);
+  await page.mouse.down();
+  await page.mouse.move(60, y, { steps: 10 });
+  await page.mouse.up();
+  await expect(app.getText('Tap ☆ to save')).toBeVisible();
+  await app.getButton('Undo').click();
+
+  await expect(app.getText(FIRST_DEAL)).toBeInViewport();
+});
