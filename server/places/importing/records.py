@@ -6,6 +6,7 @@ import uuid
 from dataclasses import dataclass
 
 from core.tables import TableRow
+from places.geography import Position
 from places.importing.coordinates import RowError, parse_position
 from places.models import MAX_TEXT_LENGTH, HalalCertification, build_import_key
 
