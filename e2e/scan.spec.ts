@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { scanSample, submitFullNumber, typeDigits } from './support/scan';
+import { scanSample, setPermission, submitFullNumber, typeDigits } from './support/scan';
 
 test('receipts scanned without the server are checked and survive a restart', async ({ app }) => {
   await app.completeFirstRun();
@@ -49,6 +49,7 @@ test('the background task fetches the real draw and posts the result', async ({ 
 
   const consoleLines: string[] = [];
   page.on('console', (message) => consoleLines.push(message.text()));
+  await setPermission(app, 'notification', 'granted');
   await app.reconnectServer();
   await page.evaluate('runBackgroundTask()');
   expect(consoleLines).toContainEqual(expect.stringContaining('posted: You won 200 TWD!'));

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { denyPermission, scanSample, submitFullNumber, typeDigits } from '../support/scan';
+import { scanSample, setPermission, submitFullNumber, typeDigits } from '../support/scan';
 
 const SAMPLE_LABELS_BY_SCREEN = {
   'scan-right-qr': 'Right QR',
@@ -8,7 +8,6 @@ const SAMPLE_LABELS_BY_SCREEN = {
   'scan-ineligible': 'Tax ID',
   'scan-expired': 'Old win',
   'scan-already-saved': 'Code 39',
-  'scan-win': 'Wins 10 million',
 };
 
 test('scanner', async ({ app, page, t, captureScreen }) => {
@@ -21,6 +20,9 @@ test('scanner', async ({ app, page, t, captureScreen }) => {
     await scanSample(app, sampleLabel);
     await captureScreen(name);
   }
+  await scanSample(app, 'Wins 4,000');
+  await expect(app.getText(t('scan.winTitle'))).toBeVisible();
+  await captureScreen('scan-win');
   await app.getButton(t('scan.nextReceipt')).click();
   await page.getByRole('switch', { name: t('camera.torch') }).click();
   await captureScreen('scan-win-dismissed');
@@ -36,7 +38,7 @@ test('scanner', async ({ app, page, t, captureScreen }) => {
   await scanSample(app, 'No prize');
   await captureScreen('carrier-scan-invalid');
 
-  await denyPermission(app, 'camera');
+  await setPermission(app, 'camera', 'denied');
   await app.restartApp();
   await app.getButton(t('invoicesHome.scan')).click();
   await expect(app.getText(t('camera.deniedTitle'))).toBeVisible();
@@ -65,6 +67,7 @@ test('quick check', async ({ app, page, t, captureScreen }) => {
   await submitFullNumber(app, '12305017');
   await captureScreen('quick-check-number-error');
   await submitFullNumber(app, 'AB12305017');
+  await expect(app.getText(t('scan.winTitle'))).toBeVisible();
   await captureScreen('quick-check-win');
   await app.getButton(t('scan.nextReceipt')).click();
   await captureScreen('quick-check-saved');
@@ -84,7 +87,7 @@ test('notifications', async ({ app, t, captureScreen }) => {
   await app.openMoreScreen('notifications');
   await captureScreen('notifications-granted');
 
-  await denyPermission(app, 'notification');
+  await setPermission(app, 'notification', 'denied');
   await app.restartApp();
   await app.openMoreScreen('notifications');
   await captureScreen('notifications-denied');

@@ -5,8 +5,13 @@ export async function scanSample(app: AppDriver, label: string) {
   await app.page.getByRole('radio', { name: label, exact: true }).click();
 }
 
-export async function denyPermission(app: AppDriver, name: 'camera' | 'notification') {
-  await app.page.evaluate((key) => localStorage.setItem(key, 'denied'), `${name}Permission`);
+export async function setPermission(
+  app: AppDriver,
+  name: 'camera' | 'notification',
+  status: 'granted' | 'denied',
+) {
+  const entry = { key: `${name}Permission`, value: status };
+  await app.page.evaluate(({ key, value }) => localStorage.setItem(key, value), entry);
 }
 
 export async function typeDigits(app: AppDriver, digits: string) {

@@ -1,4 +1,5 @@
-import { PRIZE_RULES, SUFFIX_LENGTH, type WinningNumbers } from '@/domain/prize';
+import type { WinningPeriod } from '@/domain/period';
+import { PRIZE_RULES, SUFFIX_LENGTH } from '@/domain/prize';
 
 /**
  * `certain`: the suffix alone wins the sixth prize.
@@ -23,7 +24,7 @@ export interface QuickCheckState {
 }
 
 export type QuickCheckAction =
-  | { type: 'appendDigit'; digit: string; numbers: WinningNumbers }
+  | { type: 'appendDigit'; digit: string; numbers: WinningPeriod }
   | { type: 'deleteDigit' }
   | { type: 'clearDigits' };
 
@@ -34,7 +35,7 @@ export const INITIAL_QUICK_CHECK_STATE: QuickCheckState = {
   matchCount: 0,
 };
 
-export function matchSuffix(suffix: string, numbers: WinningNumbers): SuffixMatch {
+export function matchSuffix(suffix: string, numbers: WinningPeriod): SuffixMatch {
   const hasSuffix = (number: string): boolean => number.endsWith(suffix);
   const winningNumbers = [numbers.special, numbers.grand, ...numbers.first].filter(hasSuffix);
 

@@ -12,7 +12,7 @@ export interface ScannedInvoice {
 }
 
 /** `continuation` is a receipt's right QR code, which lists items only. */
-export type ReceiptBarcode = ScannedInvoice | { kind: 'continuation' } | { kind: 'invalid' };
+type ReceiptBarcode = ScannedInvoice | { kind: 'continuation' } | { kind: 'invalid' };
 
 /**
  * The first 53 characters of the left QR code; printers deviate after them. Fields: number, ROC

@@ -4,7 +4,7 @@ import { getInvoiceResult, type CloudPrizeOutcome, type Win } from '@/domain/inv
 import { findPeriod, type WinningPeriod } from '@/domain/period';
 
 /** What saving a scan did to the stored invoice. */
-export type ScanChange =
+type ScanChange =
   { kind: 'inserted' } | { kind: 'updated'; previous: Invoice } | { kind: 'unchanged' };
 
 export interface SavedScan {

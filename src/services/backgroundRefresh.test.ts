@@ -94,6 +94,14 @@ describe('the background task', () => {
     expect(app.adapters.notifier.delivered).toEqual([]);
   });
 
+  it('does not call post while the permission is denied', async () => {
+    const app = await createAppBeforeFetch([WINNING_INVOICE]);
+    app.adapters.notifier.permission = 'denied';
+    const postSpy = jest.spyOn(app.adapters.notifier, 'post');
+    await runTask(app);
+    expect(postSpy).not.toHaveBeenCalled();
+  });
+
   it('sends the pending requests of the account', async () => {
     const app = await createAppBeforeFetch([]);
     const sendSpy = jest.spyOn(app.services, 'sendPendingRequests');

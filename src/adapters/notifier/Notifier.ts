@@ -8,7 +8,7 @@ export interface NotificationText {
   path: string;
 }
 
-export interface PendingNotification {
+interface PendingNotification {
   id: string;
   date: Date;
 }

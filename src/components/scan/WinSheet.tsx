@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PrizeCard } from '@/components/invoices/PrizeCard';
 import { ReceiptSummary } from '@/components/scan/ReceiptSummary';
-import { Banner, Button, Sheet, Text } from '@/components/ui';
+import { Banner, Button, Sheet } from '@/components/ui';
 import { useAdapters } from '@/context/ServicesContext';
 import { getClaimWindowState } from '@/domain/claim';
 import type { Win } from '@/domain/invoiceResult';

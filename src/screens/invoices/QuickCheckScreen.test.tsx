@@ -92,7 +92,7 @@ describe('QuickCheckScreen', () => {
 
   it('shows no money for a period whose claim window has closed', async () => {
     await openQuickCheck({ periods: [buildPeriod(), buildPeriod({ periodId: '2026-07' })] });
-    await pressControl('radio', 'Jul–Aug · 07-08月');
+    await pressControl('radio', /07-08月/);
     await typeDigits('017');
     expect(screen.getByText('Too late to claim')).toBeVisible();
     expect(screen.queryByText(/TWD/)).toBeNull();
@@ -102,7 +102,7 @@ describe('QuickCheckScreen', () => {
     const app = await openQuickCheck();
     publishPeriods(app, [buildPeriod({ periodId: '2026-11' }), buildPeriod()]);
     await act(app.services.refreshPeriods);
-    expect(screen.getByRole('radio', { name: 'Sep–Oct · 09-10月' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /09-10月/ })).toBeChecked();
   });
 
   it('fetches missing numbers on Retry', async () => {

@@ -51,13 +51,15 @@ export async function saveResultBaseline(services: Dependencies): Promise<void> 
 /** Posts each awaited result once, and again only if a cloud prize or a correction changes it. */
 export async function postResultAlerts(services: Dependencies): Promise<void> {
   const { adapters, i18n, settingsStore } = services;
+  const permission = await adapters.notifier.getPermission();
+  const isEnabled = permission === 'granted' && settingsStore.getState().drawReminder;
   const baseline = await readBaseline(services);
   const changedSummaries = (await listCurrentSummaries(services)).filter(
     ({ periodId, hasWinningNumbers, wonTwd }) =>
       hasWinningNumbers && periodId in baseline && baseline[periodId] !== wonTwd,
   );
   for (const summary of changedSummaries) {
-    if (settingsStore.getState().drawReminder) {
+    if (isEnabled) {
       await adapters.notifier.post(`result:${summary.periodId}`, buildResultText(i18n, summary));
     }
     baseline[summary.periodId] = summary.wonTwd;

@@ -13,7 +13,7 @@ const IN_VIEW_TIMEOUT_MS = 2_000;
 /** The visibility key that every decoded invoice refreshes. */
 const ANY_INVOICE_KEY = 'anyInvoice';
 
-export interface ScanSessionState {
+interface ScanSessionState {
   /** One entry per invoice, the latest last. */
   scans: SavedScan[];
   /** Scans whose write failed, kept for `retryFailedScans`. */
@@ -21,7 +21,7 @@ export interface ScanSessionState {
   hint: 'default' | 'continuation' | 'invalid';
 }
 
-export interface ScanSession {
+interface ScanSession {
   store: StoreApi<ScanSessionState>;
   /** Handles one camera frame. Writes are queued, and complete even after the screen closes. */
   handlePayload(payload: string): void;
