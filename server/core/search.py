@@ -37,7 +37,7 @@ class SearchIndexField(models.JSONField):
         return search_index
 
 
-class ContainsAll(models.Lookup):  # type: ignore[type-arg]
+class ContainsAll(models.Lookup):
     """Evaluates its text expression once, where a `contains` lookup per word would repeat it."""
 
     prepare_rhs = False

@@ -47,6 +47,12 @@ class DealForm(forms.ModelForm):  # type: ignore[type-arg]
             decode_image(_read_upload(image))
         return image
 
+    def full_clean(self) -> None:
+        super().full_clean()
+        # A browser empties the file input when the form is shown again.
+        if self.errors and "image" in self.files and "image" not in self.errors:
+            self.add_error("image", "Choose the image again after correcting the other fields.")
+
     def save(self, commit: bool = True) -> Deal:
         image = self.cleaned_data["image"]
         if isinstance(image, UploadedFile):

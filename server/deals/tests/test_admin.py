@@ -68,6 +68,16 @@ def test_error_appears_at_its_field(submit_form, values, expected_field):
     assert list(submit_form(**values).context["adminform"].errors) == [expected_field]
 
 
+def test_rejected_form_asks_for_its_image_again(submit_form):
+    response = submit_form(merchant="", image=SimpleUploadedFile("photo.png", build_image_data()))
+
+    assert "Choose the image again" in response.text
+
+
+def test_no_category_is_preselected(operator_client):
+    assert '<option value="" selected>Choose one' in operator_client.get(f"{LIST_URL}add/").text
+
+
 def test_only_the_processed_upload_is_stored(submit_form, settings):
     submit_form(image=SimpleUploadedFile("photo.png", build_image_data()))
 

@@ -5,6 +5,7 @@ from collections.abc import Callable
 from datetime import date
 from typing import Any
 
+from django.db.models import Manager
 from django.utils import timezone
 
 from core.models.content import ContentModel
@@ -22,7 +23,7 @@ def seed_samples(
 ) -> None:
     """Create the samples never seeded before, and renew the dates that the operator left alone."""
     today = timezone.localdate()
-    rows = model._default_manager
+    rows: Manager[Any] = model._default_manager
     reference_dates = dict(SeededSample.objects.values_list("id", "reference_date"))
     samples_by_id = {uuid.uuid5(uuid.NAMESPACE_URL, sample["slug"]): sample for sample in samples}
     new_rows = []
@@ -31,7 +32,7 @@ def seed_samples(
         if row_id not in reference_dates:
             new_rows.append(build_row(sample, {"id": row_id, "is_published": True, **dates}))
         elif reference_dates[row_id] != today:
-            rows.filter(id=row_id, **get_dates(sample, reference_dates[row_id])).update(**dates)
+            rows.filter(pk=row_id, **get_dates(sample, reference_dates[row_id])).update(**dates)
     rows.bulk_create(new_rows)
     SeededSample.objects.bulk_create(
         [SeededSample(id=row_id, reference_date=today) for row_id in samples_by_id],

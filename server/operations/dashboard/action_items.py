@@ -83,8 +83,8 @@ def _find_lottery_items() -> Iterator[ActionItem]:
             icon="cloud",
             title=f"Cloud prize lists are not complete for {period}",
             detail="Carrier invoices cannot be checked for cloud prizes until they are.",
-            link_label="Add lists",
-            url=reverse("admin:lottery_winningperiod_change", args=[period.period_id]),
+            link_label="Open lists",
+            url=reverse("admin:lottery_cloudprizelist_changelist"),
         )
 
 

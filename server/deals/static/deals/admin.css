@@ -94,3 +94,10 @@ form:has(#id_offer_type :checked:is([value=''], [value='buyGet']))
 .deal-outcome-skipped {
   color: #ffc53d;
 }
+
+/* Below this width django-unfold stacks each row and aligns its values to the right. */
+@media (max-width: 1023px) {
+  #result_list td > .deal-cell {
+    text-align: right;
+  }
+}
