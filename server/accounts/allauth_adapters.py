@@ -4,6 +4,7 @@ from allauth.account.adapter import DefaultAccountAdapter
 from allauth.core.exceptions import ImmediateHttpResponse
 from allauth.socialaccount.adapter import DefaultSocialAccountAdapter
 from allauth.socialaccount.models import SocialLogin
+from django.db import transaction
 from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 
 from accounts.models import User
@@ -47,6 +48,11 @@ class SocialAccountAdapter(DefaultSocialAccountAdapter):
         user.email = data.get("email", "")
         user.is_app_account = True
         return user
+
+    @transaction.atomic
+    def save_user(self, request: HttpRequest, sociallogin: SocialLogin, form: Any = None) -> Any:
+        """Save atomically: nobody could sign in to, or delete, a user without its identity."""
+        return super().save_user(request, sociallogin, form)
 
     def on_authentication_error(self, request: HttpRequest, *args: Any, **kwargs: Any) -> None:
         is_cancelled = request.GET.get("error") in CANCELLATION_ERRORS

@@ -11,6 +11,7 @@ from oauth2_provider.settings import oauth2_settings
 from accounts.translations import SIGN_IN_FAILURE_MESSAGES
 
 SESSION_KEY = "pending_authorization"
+SESSION_LIFETIME_SECONDS = 60 * 60
 
 
 class PendingAuthorization(TypedDict):
@@ -22,6 +23,7 @@ class PendingAuthorization(TypedDict):
 
 def save_pending_authorization(request: HttpRequest, authorization: PendingAuthorization) -> None:
     request.session[SESSION_KEY] = authorization
+    request.session.set_expiry(SESSION_LIFETIME_SECONDS)
 
 
 def pop_pending_authorization(request: HttpRequest) -> PendingAuthorization | None:

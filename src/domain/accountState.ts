@@ -13,7 +13,7 @@ const checkpointSchema = z.object({
   lastBackupAt: timestampSchema.nullable(),
 });
 
-export type Checkpoint = z.infer<typeof checkpointSchema>;
+type Checkpoint = z.infer<typeof checkpointSchema>;
 
 export const accountStateSchema = z.object({
   account: z
@@ -45,10 +45,10 @@ export type BackupStatus =
 
 export function getBackupStatus(state: AccountState, localRevision: number): BackupStatus {
   const { account, checkpoint, pauseReason, pendingDeletion } = state;
-  if (pendingDeletion) return 'deletionPending';
-  if (!account) return 'guest';
-  if (pauseReason) return pauseReason === 'cloudUnchecked' ? 'pending' : 'paused';
-  if (checkpoint?.localRevision !== localRevision) return 'pending';
+  if (pendingDeletion) {return 'deletionPending';}
+  if (!account) {return 'guest';}
+  if (pauseReason) {return pauseReason === 'cloudUnchecked' ? 'pending' : 'paused';}
+  if (checkpoint?.localRevision !== localRevision) {return 'pending';}
   return checkpoint.cloudRevision === 0 ? 'empty' : 'upToDate';
 }
 

@@ -1,9 +1,8 @@
-import { buildCarriers, buildRecordSet } from '@test/factories/recordSet';
+import { zBackupDocument } from '@/api/generated/zod.gen';
 import { buildCarrier } from '@test/factories/carrier';
 import { buildFavorite } from '@test/factories/content';
 import { buildInvoice } from '@test/factories/invoice';
-
-import { zBackupDocument } from '@/api/generated/zod.gen';
+import { buildCarriers, buildRecordSet } from '@test/factories/recordSet';
 
 import { createBackupDocument, parseBackupDocument } from './backupDocument';
 import { invoiceSchema } from './invoice';

@@ -44,7 +44,7 @@ const backupDocumentSchema = z.object({
 
 const newerDocumentSchema = z.object({ formatVersion: z.number().gt(FORMAT_VERSION) });
 
-export type BackupDocument = z.infer<typeof backupDocumentSchema>;
+type BackupDocument = z.infer<typeof backupDocumentSchema>;
 
 /** Everything that a backup copies. */
 export type RecordSet = Omit<BackupDocument, 'formatVersion'>;
@@ -68,8 +68,10 @@ export function hasRecords(counts: RecordCounts): boolean {
   return Object.values(counts).some((count) => count > 0);
 }
 
+/** Validates `records`, so that a document that cannot be restored never replaces a cloud copy. */
 export function createBackupDocument(records: RecordSet): BackupDocument {
-  return { formatVersion: FORMAT_VERSION, ...records };
+  const formatVersion = FORMAT_VERSION;
+  return { formatVersion, ...parseBackupDocument({ formatVersion, ...records }) };
 }
 
 /** Throws `AccountError` for a document that is malformed or has a newer `formatVersion`. */

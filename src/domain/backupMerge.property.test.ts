@@ -1,7 +1,8 @@
+import * as fc from 'fast-check';
+
 import { buildCarrier } from '@test/factories/carrier';
 import { buildFavorite } from '@test/factories/content';
 import { buildInvoice } from '@test/factories/invoice';
-import * as fc from 'fast-check';
 
 import { createBackupDocument, parseBackupDocument, type RecordSet } from './backupDocument';
 import { mergeRecordSets } from './backupMerge';

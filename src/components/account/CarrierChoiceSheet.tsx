@@ -28,8 +28,27 @@ export function CarrierChoiceSheet({ carriers }: CarrierChoiceSheetProps): React
     );
   }
 
+  const footer = (
+    <>
+      <Text aria-live="polite" font="bold" color={isAboveLimit ? 'error' : 'text'} align="center">
+        {t('restore.carrierChoice.selected', { selectedCount, maxCount: MAX_CARRIER_COUNT })}
+      </Text>
+      <Button
+        label={t('restore.carrierChoice.confirm')}
+        isDisabled={isAboveLimit}
+        onPress={() => toastOnSuccess(mergeCloudCopy(discarded), t('restore.done'))}
+      />
+      <Button label={t('common.cancel')} variant="secondary" onPress={cancelCarrierChoice} />
+    </>
+  );
+
   return (
-    <Sheet isVisible title={t('restore.carrierChoice.title')} onClose={cancelCarrierChoice}>
+    <Sheet
+      isVisible
+      footer={footer}
+      title={t('restore.carrierChoice.title')}
+      onClose={cancelCarrierChoice}
+    >
       <Text color="textMuted">
         {t('restore.carrierChoice.message', { maxCount: MAX_CARRIER_COUNT })}
       </Text>
@@ -52,15 +71,6 @@ export function CarrierChoiceSheet({ carriers }: CarrierChoiceSheetProps): React
           />
         ))}
       </View>
-      <Text aria-live="polite" font="bold" color={isAboveLimit ? 'error' : 'text'} align="center">
-        {t('restore.carrierChoice.selected', { selectedCount, maxCount: MAX_CARRIER_COUNT })}
-      </Text>
-      <Button
-        label={t('restore.carrierChoice.confirm')}
-        isDisabled={isAboveLimit}
-        onPress={() => toastOnSuccess(mergeCloudCopy(discarded), t('restore.done'))}
-      />
-      <Button label={t('common.cancel')} variant="secondary" onPress={cancelCarrierChoice} />
     </Sheet>
   );
 }

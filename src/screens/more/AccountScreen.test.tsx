@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   createBackedUpPhone,
   createPhone,
@@ -9,7 +11,6 @@ import type { TestApp } from '@test/createTestApp';
 import { buildCarriers } from '@test/factories/recordSet';
 import { renderApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
-import { screen } from '@testing-library/react-native';
 
 async function openAccount(app: TestApp, buttonName: string) {
   await renderApp(app);

@@ -1,7 +1,7 @@
+import { getBackup } from '@/api/generated';
 import { createBackedUpPhone, listCarrierCodes } from '@test/accountTestApp';
 import { buildErrorResponse } from '@test/fakes/FakeAccountApi';
 
-import { getBackup } from '@/api/generated';
 
 const REFRESH_ROUTE = 'POST /auth/session/refresh';
 

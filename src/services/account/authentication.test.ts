@@ -1,6 +1,7 @@
+import { AxiosError } from 'axios';
+
 import { createBackedUpPhone, createPhone, listCarrierCodes } from '@test/accountTestApp';
 import { buildErrorResponse } from '@test/fakes/FakeAccountApi';
-import { AxiosError } from 'axios';
 
 describe('sign-in', () => {
   test('survives a restart', async () => {

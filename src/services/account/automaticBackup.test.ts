@@ -1,7 +1,8 @@
+import { startAccountSync } from '@/services/accountServices';
 import { createBackedUpPhone, createPhone, listCarrierCodes } from '@test/accountTestApp';
 import { TEST_INSTANT } from '@test/clock';
+import { buildErrorResponse } from '@test/fakes/FakeAccountApi';
 
-import { startAccountSync } from '@/services/accountServices';
 
 const MINUTE_MS = 60_000;
 
@@ -75,6 +76,16 @@ test('a failed upload is retried once per interval', async () => {
   await advanceMinutes(35);
 
   expect(phone.server.listRequests('PUT /backup')).toHaveLength(4);
+});
+
+test('an upload that is too large is not retried automatically', async () => {
+  const phone = await createRunningPhone();
+  phone.server.setHandler('PUT /backup', () => buildErrorResponse(413, 'backup_too_large'));
+  await phone.addCarrier('/LOCAL01');
+
+  await advanceMinutes(35);
+
+  expect(phone.server.listRequests('PUT /backup')).toHaveLength(2);
 });
 
 test('setting the clock back does not stop backups', async () => {

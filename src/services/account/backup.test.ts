@@ -1,11 +1,13 @@
+import { AxiosError } from 'axios';
+
 import {
   createBackedUpPhone,
   createPhone,
   createSecondPhone,
   listCarrierCodes,
 } from '@test/accountTestApp';
+import { buildInvoice } from '@test/factories/invoice';
 import { buildErrorResponse } from '@test/fakes/FakeAccountApi';
-import { AxiosError } from 'axios';
 
 /** Returns a phone whose last upload was followed by one from another phone. */
 async function createOutdatedPhone() {
@@ -120,6 +122,15 @@ test('records of another account are uploaded only after the user agrees', async
   await phone.services.overwriteCloudCopy();
 
   expect(phone.api.findBackup('roommate@example.com')?.revision).toBe(1);
+});
+
+test('records that could not be restored do not replace the cloud copy', async () => {
+  const phone = await createBackedUpPhone();
+  await phone.writeRecords({ invoices: [buildInvoice({ updatedAt: 'invalid' })] });
+
+  expect(await phone.services.backUpNow()).toBe(false);
+
+  expect(phone.api.findBackup()?.revision).toBe(1);
 });
 
 test('an edit made during an upload stays pending', async () => {

@@ -1,9 +1,9 @@
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createBackedUpPhone, createPhone, listCarrierCodes } from '@test/accountTestApp';
 import { buildCarrier } from '@test/factories/carrier';
 import { buildDeal, buildFavoriteEntry } from '@test/factories/content';
 import { buildInvoice } from '@test/factories/invoice';
 
-import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 test('clearing empties every table of user data', async () => {
   const invoice = buildInvoice();
