@@ -1,6 +1,16 @@
-import { and, count, desc, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
-import { splitIntoBatches } from '@/db/batches';
 import { INVOICE_OUTCOME_JOIN } from '@/db/cloudPrizeOutcomeRepository';
 import type { Executor } from '@/db/database';
 import { cloudPrizeOutcomes } from '@/db/schema/cloudPrizeOutcomes';
@@ -93,10 +103,12 @@ export async function listInvoices(executor: Executor): Promise<Invoice[]> {
   return executor.select().from(invoices);
 }
 
+/** Binds `rows` as one JSON array: building a statement with a parameter per value is slower. */
 export async function insertInvoiceRows(executor: Executor, rows: Invoice[]): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
-    await executor.insert(invoices).values(batch);
-  }
+  const fieldNames = Object.keys(getTableColumns(invoices)) as (keyof Invoice)[];
+  const json = JSON.stringify(rows.map((row) => fieldNames.map((name) => row[name])));
+  const values = sql.raw(fieldNames.map((_, index) => `value ->> ${index}`).join(', '));
+  await executor.insert(invoices).select(sql`select ${values} from json_each(${json})`);
 }
 
 export async function updateInvoiceRow(executor: Executor, invoice: Invoice): Promise<void> {
