@@ -36,10 +36,12 @@ test('paper invoices', async ({ app, page, t, captureScreen }) => {
   await captureScreen('invoice-home-periods');
 
   await app.getButton(t('invoicesHome.checkInvoices')).click();
+  await expect(getInvoiceRow(app, 'AB12305017')).toBeVisible();
   await captureScreen('results-wins');
   await app.getText(t('results.lastDigits', { digitCount: 3 })).scrollIntoViewIfNeeded();
   await captureScreen('results-numbers');
   await getInvoiceRow(app, 'AB12305017').click();
+  await expect(app.getText(t('claim.payout'))).toBeVisible();
   await captureScreen('claim-paper');
   await app.getText(t('claim.fraudWarning')).scrollIntoViewIfNeeded();
   await captureScreen('claim-venues');
@@ -68,6 +70,7 @@ test('paper invoices', async ({ app, page, t, captureScreen }) => {
   await selectPastPeriod(app, 0);
   await captureScreen('invoice-list-empty');
   await selectPastPeriod(app, 2);
+  await expect(getInvoiceRow(app, 'AB12305017')).toBeVisible();
   await captureScreen('invoice-list');
   await getInvoiceRow(app, 'XY08831062').click();
   await captureScreen('invoice-form-edit');
@@ -107,6 +110,7 @@ test('cloud invoices and the states around a draw', async ({ app, page, t, captu
   await captureScreen('invoice-form-cloud');
 
   await openResultsAt('2026-11-26T04:00:00Z');
+  await expect(getInvoiceRow(app, 'LA31845017')).toBeVisible();
   await captureScreen('results-offline-not-open');
   await getInvoiceRow(app, 'LA31845017').click();
   await captureScreen('claim-cloud');

@@ -1,7 +1,7 @@
 import type { Invoice } from '@/domain/invoice';
 import type { PeriodSchedule } from '@/domain/period';
 
-export type ClaimWindowState = 'notOpen' | 'open' | 'closed';
+type ClaimWindowState = 'notOpen' | 'open' | 'closed';
 export type ClaimState = ClaimWindowState | 'claimed';
 export type ClaimVenue = 'store' | 'cooperative' | 'bank';
 

@@ -59,14 +59,11 @@ export function shiftPeriodId(periodId: string, periodCount: number): string {
   return addMonths(periodId, periodCount * MONTHS_PER_PERIOD);
 }
 
-/** Returns `periodCount` consecutive periods in descending order, from `latestPeriodId`. */
-export function listRecentPeriodIds(latestPeriodId: string, periodCount: number): string[] {
-  return Array.from({ length: periodCount }, (_, index) => shiftPeriodId(latestPeriodId, -index));
-}
-
 /** Returns the periods of the year up to `today` and `otherPeriodIds`, in descending order. */
 export function listSelectablePeriodIds(today: string, otherPeriodIds: string[]): string[] {
-  const recentPeriodIds = listRecentPeriodIds(getPeriodId(today), PERIODS_PER_YEAR);
+  const recentPeriodIds = Array.from({ length: PERIODS_PER_YEAR }, (_, index) =>
+    shiftPeriodId(getPeriodId(today), -index),
+  );
   return [...new Set([...recentPeriodIds, ...otherPeriodIds])].sort().reverse();
 }
 

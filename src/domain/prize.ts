@@ -4,7 +4,7 @@ import type { WinningPeriod } from '@/domain/period';
 export const SUFFIX_LENGTH = 3;
 
 /** In descending order of amount. */
-export const REGULAR_PRIZES = [
+const REGULAR_PRIZES = [
   'special',
   'grand',
   'first',
@@ -15,7 +15,7 @@ export const REGULAR_PRIZES = [
   'sixth',
 ] as const;
 
-export type RegularPrize = (typeof REGULAR_PRIZES)[number];
+type RegularPrize = (typeof REGULAR_PRIZES)[number];
 export type Prize = RegularPrize | 'cloud';
 
 export const PRIZE_RULES: Record<RegularPrize, { amountTwd: number; digitCount: number }> = {
@@ -34,9 +34,9 @@ const WITHHOLDING_PERCENT = 20;
 const MIN_STAMP_DUTY_AMOUNT_TWD = 500;
 const STAMP_DUTY_PER_MILLE = 4;
 
-export type WinningNumbers = Pick<WinningPeriod, 'special' | 'grand' | 'first' | 'extraSixth'>;
+type WinningNumbers = Pick<WinningPeriod, 'special' | 'grand' | 'first' | 'extraSixth'>;
 
-export interface PrizeMatch {
+interface PrizeMatch {
   prize: RegularPrize;
   amountTwd: number;
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildInvoice } from '@test/factories/invoice';
 import { renderApp } from '@test/renderApp';
 import { createSeededApp } from '@test/seedRecords';
-import { pressButton } from '@test/userActions';
+import { flushUpdates, pressButton } from '@test/userActions';
 
 async function openClaim(overrides, now) {
   const invoices = [buildInvoice({ number: 'AB12305017', ...overrides })];
@@ -66,6 +66,7 @@ test('"Find the nearest one" opens the map with the store filter', async () => {
   await openClaim();
 
   await pressButton(/Find the nearest one/);
+  await flushUpdates();
 
   expect(await screen.findByRole('radio', { name: /^Store/ })).toBeChecked();
 });
