@@ -4,6 +4,7 @@ import type { ZodType } from 'zod';
 import type { ContentFilter, ContentItem, ContentTopic } from '@/domain/content';
 import { type Deal, dealSchema, getDealStatus, listDealSearchFields } from '@/domain/deal';
 import type { FavoriteKind } from '@/domain/favorite';
+import type { FavoriteContent } from '@/domain/favoriteEntry';
 import type { Language } from '@/domain/language';
 import { listNewsSearchFields, type NewsItem, newsItemSchema } from '@/domain/newsItem';
 
@@ -27,6 +28,7 @@ export interface ContentSource<Item extends ContentItem> {
   topic: ContentTopic;
   favoriteKind: FavoriteKind;
   itemSchema: ZodType<Item>;
+  toFavoriteContent(item: Item): FavoriteContent;
   requestPage(request: PageRequest<Item>): Promise<AxiosResponse<unknown>>;
   requestItem(request: ItemRequest): Promise<AxiosResponse<unknown>>;
   listSearchFields(item: Item): string[];
@@ -38,6 +40,7 @@ export const dealSource: ContentSource<Deal> = {
   topic: 'deals',
   favoriteKind: 'deal',
   itemSchema: dealSchema,
+  toFavoriteContent: (content) => ({ kind: 'deal', content }),
   requestPage: (request) => listDeals(request),
   requestItem: (request) => getDeal(request),
   listSearchFields: listDealSearchFields,
@@ -48,6 +51,7 @@ export const newsSource: ContentSource<NewsItem> = {
   topic: 'news',
   favoriteKind: 'news',
   itemSchema: newsItemSchema,
+  toFavoriteContent: (content) => ({ kind: 'news', content }),
   requestPage: (request) => listNews(request),
   requestItem: (request) => getNewsItem(request),
   listSearchFields: listNewsSearchFields,

@@ -1,5 +1,6 @@
-import { notInArray, sql } from 'drizzle-orm';
+import { and, eq, notInArray, sql } from 'drizzle-orm';
 
+import { type FavoriteReference, getFavoriteKey } from '@/domain/favorite';
 import { type FavoriteSnapshot, favoriteSnapshotSchema } from '@/domain/favoriteEntry';
 
 import type { Executor } from './database';
@@ -17,15 +18,23 @@ export async function readFavoriteSnapshots(
   );
 }
 
+/** Does nothing when the favorite was removed while its content was being fetched. */
 export async function upsertFavoriteSnapshot(
   executor: Executor,
-  favoriteKey: string,
+  reference: FavoriteReference,
   snapshot: FavoriteSnapshot,
 ): Promise<void> {
+  const [favorite] = await executor
+    .select({ id: favorites.id })
+    .from(favorites)
+    .where(and(eq(favorites.kind, reference.kind), eq(favorites.refId, reference.refId)));
+  if (!favorite) {
+    return;
+  }
   const json = JSON.stringify(snapshot);
   await executor
     .insert(favoriteSnapshots)
-    .values({ favoriteKey, json })
+    .values({ favoriteKey: getFavoriteKey(reference), json })
     .onConflictDoUpdate({ target: favoriteSnapshots.favoriteKey, set: { json } });
 }
 

@@ -15,7 +15,7 @@ export const alertBaselineSchema = z.object({
   pageEndPublishedAt: timestampSchema.nullable(),
 });
 
-export type AlertBaseline = z.infer<typeof alertBaselineSchema>;
+type AlertBaseline = z.infer<typeof alertBaselineSchema>;
 
 export function isNightInTaiwan(instant: Date): boolean {
   const hour = getTaiwanHour(instant);

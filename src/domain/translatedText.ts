@@ -5,7 +5,7 @@ import { type Language, LANGUAGES } from './language';
 /** Text by language code. Keys are unrestricted, because the server may add a language. */
 export const translatedTextSchema = z.record(z.string(), z.string());
 
-export type TranslatedText = z.infer<typeof translatedTextSchema>;
+type TranslatedText = z.infer<typeof translatedTextSchema>;
 
 export interface Translation {
   text: string;

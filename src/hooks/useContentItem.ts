@@ -9,7 +9,7 @@ import { getItemQueryOptions } from '@/services/content/contentQueries';
 
 import { useIsOffline } from './useIsOffline';
 
-export interface ContentItemState<Item extends ContentItem> {
+interface ContentItemState<Item extends ContentItem> {
   item: Item | undefined;
   /** Why `item` is undefined, when it is. */
   missingCause: 'loading' | 'failed' | 'removed';

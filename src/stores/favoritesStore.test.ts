@@ -66,7 +66,7 @@ it('discards a snapshot that arrives after its favorite was removed', async () =
   const { services } = await createAppWithFavorite();
   await services.removeFavorite(entry.favorite);
 
-  await services.saveFavoriteSnapshots(new Map([[favoriteKey, entry.snapshot!]]));
+  await services.saveFavoriteSnapshots(new Map([[entry.favorite, entry.snapshot!]]));
 
   expect(services.favoritesStore.getState().entries.size).toBe(0);
   expect(await services.database.read(readFavoriteSnapshots)).toEqual(new Map());

@@ -2,11 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Database, Executor } from '@/db/database';
 import { deleteFavorite, listFavorites, upsertFavorite } from '@/db/favoriteRepository';
-import {
-  deleteOrphanedSnapshots,
-  readFavoriteSnapshots,
-  upsertFavoriteSnapshot,
-} from '@/db/favoriteSnapshotRepository';
+import { readFavoriteSnapshots, upsertFavoriteSnapshot } from '@/db/favoriteSnapshotRepository';
 import { type FavoriteReference, getFavoriteKey } from '@/domain/favorite';
 import type { FavoriteEntry, FavoriteSnapshot } from '@/domain/favoriteEntry';
 
@@ -24,8 +20,8 @@ export interface FavoritesAccess {
   loadFavorites(): Promise<void>;
   saveFavorite(entry: FavoriteEntry): Promise<void>;
   removeFavorite(reference: FavoriteReference): Promise<void>;
-  /** Ignores the keys of favorites that were removed while their content was being fetched. */
-  saveFavoriteSnapshots(snapshotsByKey: ReadonlyMap<string, FavoriteSnapshot>): Promise<void>;
+  /** Ignores favorites that were removed while their content was being fetched. */
+  saveFavoriteSnapshots(snapshots: ReadonlyMap<FavoriteReference, FavoriteSnapshot>): Promise<void>;
 }
 
 async function readEntries(executor: Executor): Promise<Map<string, FavoriteEntry>> {
@@ -69,10 +65,11 @@ export function createFavoritesStore(
     async saveFavorite({ favorite, snapshot }) {
       const key = getFavoriteKey(favorite);
       const storedFavorite = await writeRecords(async (executor) => {
+        const row = await upsertFavorite(executor, favorite);
         if (snapshot) {
-          await upsertFavoriteSnapshot(executor, key, snapshot);
+          await upsertFavoriteSnapshot(executor, favorite, snapshot);
         }
-        return upsertFavorite(executor, favorite);
+        return row;
       });
       updateEntries((entries) => entries.set(key, { favorite: storedFavorite, snapshot }));
     },
@@ -80,15 +77,15 @@ export function createFavoritesStore(
       await writeRecords((executor) => deleteFavorite(executor, reference));
       updateEntries((entries) => entries.delete(getFavoriteKey(reference)));
     },
-    async saveFavoriteSnapshots(snapshotsByKey) {
+    async saveFavoriteSnapshots(snapshots) {
       await database.transaction(async (executor) => {
-        for (const [key, snapshot] of snapshotsByKey) {
-          await upsertFavoriteSnapshot(executor, key, snapshot);
+        for (const [reference, snapshot] of snapshots) {
+          await upsertFavoriteSnapshot(executor, reference, snapshot);
         }
-        await deleteOrphanedSnapshots(executor);
       });
       updateEntries((entries) => {
-        for (const [key, snapshot] of snapshotsByKey) {
+        for (const [reference, snapshot] of snapshots) {
+          const key = getFavoriteKey(reference);
           const entry = entries.get(key);
           if (entry) {
             entries.set(key, { ...entry, snapshot });

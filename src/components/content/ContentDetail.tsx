@@ -1,31 +1,42 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ContentSource } from '@/api/contentSources';
+import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { EmptyState, Header, OfflineBanner, Screen } from '@/components/ui';
-import type { ContentItem, ContentTopic } from '@/domain/content';
-import type { ContentItemState } from '@/hooks/useContentItem';
+import type { ContentItem } from '@/domain/content';
+import { selectTranslation } from '@/domain/translatedText';
+import { useContentItem } from '@/hooks/useContentItem';
+import { useLanguage } from '@/hooks/useLanguage';
 
 import { DetailSkeleton } from './DetailSkeleton';
 import { LoadFailure } from './LoadFailure';
 
-interface ContentDetailProps {
-  topic: ContentTopic;
-  state: ContentItemState<ContentItem>;
-  favoriteButton: ReactNode;
-  /** Rendered when `state` has an item. */
-  children: ReactNode;
+interface ContentDetailProps<Item extends ContentItem> {
+  source: ContentSource<Item>;
+  id: string;
+  renderItem(item: Item): ReactElement;
   onBack(): void;
 }
 
 /** The frame of a deal or an article, with its loading, failed, removed and offline states. */
-export function ContentDetail({
-  topic,
-  state: { item, missingCause, offlineFetchedAt, refreshItem },
-  favoriteButton,
-  children,
+export function ContentDetail<Item extends ContentItem>({
+  source,
+  id,
+  renderItem,
   onBack,
-}: ContentDetailProps): ReactElement {
+}: ContentDetailProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const { topic } = source;
+  const { item, missingCause, offlineFetchedAt, refreshItem } = useContentItem(source, id);
+
+  const favoriteButton = item && (
+    <FavoriteButton
+      {...source.toFavoriteContent(item)}
+      title={selectTranslation(item.title, language).text}
+    />
+  );
   const fallbackByCause = {
     loading: <DetailSkeleton hasImage={topic === 'deals'} />,
     failed: <LoadFailure title={t(`${topic}.detailLoadFailed`)} onRetry={refreshItem} />,
@@ -46,7 +57,7 @@ export function ContentDetail({
       onRefresh={refreshItem}
     >
       {offlineFetchedAt && <OfflineBanner fetchedAt={offlineFetchedAt} onRetry={refreshItem} />}
-      {item ? children : fallbackByCause[missingCause]}
+      {item ? renderItem(item) : fallbackByCause[missingCause]}
     </Screen>
   );
 }

@@ -11,8 +11,8 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { spacing } from '@/theme';
 
 import { DealBadge } from './DealBadge';
+import { DealCaption } from './DealCaption';
 import { DealImage } from './DealImage';
-import { DealStatusText } from './DealStatusText';
 
 interface DealRowProps {
   deal: Deal;
@@ -41,9 +41,7 @@ export const DealRow = memo(function DealRow({ deal, today, onOpen }: DealRowPro
         <Text font="bold" language={title.language} numberOfLines={3}>
           {title.text}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {deal.merchant} · <DealStatusText deal={deal} today={today} />
-        </Text>
+        <DealCaption deal={deal} today={today} />
       </View>
     </ContentCard>
   );

@@ -1,44 +1,41 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DealStatusText } from '@/components/deals/DealStatusText';
+import { DealCaption } from '@/components/deals/DealCaption';
 import { Text } from '@/components/ui';
 import type { FavoriteSnapshot } from '@/domain/favoriteEntry';
 import { useFormatters } from '@/hooks/useFormatters';
+import type { ColorName } from '@/theme';
 
 interface FavoriteCaptionProps {
   snapshot: FavoriteSnapshot;
   today: string;
 }
 
+function renderCaption(parts: string[], color: ColorName = 'textMuted'): ReactElement {
+  return (
+    <Text variant="caption" color={color}>
+      {parts.filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
 export function FavoriteCaption({ snapshot, today }: FavoriteCaptionProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateWithYear } = useFormatters();
 
-  function renderCaption(): ReactNode {
-    switch (snapshot.kind) {
-      case 'deal':
-        return (
-          <>
-            {snapshot.content.merchant} · <DealStatusText deal={snapshot.content} today={today} />
-          </>
-        );
-      case 'news': {
-        const { category, publishedAt } = snapshot.content;
-        return `${t(`news.categories.${category}`)} · ${formatDateWithYear(publishedAt)}`;
-      }
-      case 'place': {
-        const { category, chineseName } = snapshot.content;
-        return [t(`map.categories.${category}`), chineseName].filter(Boolean).join(' · ');
-      }
-      case 'removed':
-        return <Text color="error">{t('content.unavailable')}</Text>;
+  switch (snapshot.kind) {
+    case 'deal':
+      return <DealCaption deal={snapshot.content} today={today} />;
+    case 'news': {
+      const { category, publishedAt } = snapshot.content;
+      return renderCaption([t(`news.categories.${category}`), formatDateWithYear(publishedAt)]);
     }
+    case 'place': {
+      const { category, chineseName } = snapshot.content;
+      return renderCaption([t(`map.categories.${category}`), chineseName]);
+    }
+    case 'removed':
+      return renderCaption([t('content.unavailable')], 'error');
   }
-
-  return (
-    <Text variant="caption" color="textMuted">
-      {renderCaption()}
-    </Text>
-  );
 }

@@ -20,7 +20,7 @@ export function HelpLineRow({
   const showToast = useToast();
   const description = [t(`helpLines.purposes.${purpose}`), hours && t(`helpLines.hours.${hours}`)]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 
   function startCall(): void {
     openURL(`tel:${number}`).catch(() =>

@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setClock } from '@test/clock';
-import { closeAppAfterCaching, pullToRefresh, openTab, renderTab } from '@test/contentScreens';
+import {
+  closeAppAfterCaching,
+  pressRow,
+  pullToRefresh,
+  openTab,
+  renderTab,
+} from '@test/contentScreens';
 import { createContentTestApp } from '@test/contentTestApp';
 import { buildNewsItem } from '@test/factories/content';
 import { renderApp } from '@test/renderApp';
@@ -56,6 +62,18 @@ it('transfers no body when nothing changed since the previous launch', async () 
 
   await waitFor(() => expect(app.newsEndpoint.responseStatuses).toEqual([200, 304]));
   expect(screen.getByText(TITLE)).toBeOnTheScreen();
+});
+
+it('refetches in the language that the user switches to', async () => {
+  const { server } = await renderNews();
+  await openTab('More');
+  await pressRow('Language');
+
+  await pressRow('ไทย');
+
+  await waitFor(() =>
+    expect(server.listRequests('GET /news').at(-1)?.query).toEqual({ language: 'th' }),
+  );
 });
 
 it('keeps the cache readable after a language change offline', async () => {

@@ -5,7 +5,7 @@ import { fetchIfModified } from '@/api/fetchIfModified';
 import { getPlace } from '@/api/generated';
 import { isNotFoundError } from '@/api/notFoundError';
 import { splitIntoBatches } from '@/db/batches';
-import { type FavoriteKind, getFavoriteKey } from '@/domain/favorite';
+import type { Favorite, FavoriteKind } from '@/domain/favorite';
 import {
   type FavoriteEntry,
   type FavoriteSnapshot,
@@ -59,19 +59,19 @@ export async function refreshFavoriteSnapshots(
 ): Promise<void> {
   const errors: unknown[] = [];
   for (const batch of splitIntoBatches(entries, CONCURRENT_REQUEST_COUNT)) {
-    const snapshotsByKey = new Map<string, FavoriteSnapshot>();
+    const snapshots = new Map<Favorite, FavoriteSnapshot>();
     await Promise.all(
       batch.map((entry) =>
         fetchSnapshot(services, entry).then(
-          (snapshot) => snapshotsByKey.set(getFavoriteKey(entry.favorite), snapshot),
+          (snapshot) => snapshots.set(entry.favorite, snapshot),
           (error) => errors.push(error),
         ),
       ),
     );
-    if (snapshotsByKey.size === 0) {
+    if (snapshots.size === 0) {
       break;
     }
-    await services.saveFavoriteSnapshots(snapshotsByKey);
+    await services.saveFavoriteSnapshots(snapshots);
   }
   if (errors.length > 0) {
     throw errors[0];

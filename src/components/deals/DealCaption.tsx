@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import type { Deal } from '@/domain/deal';
+import { spacing } from '@/theme';
+
+import { DealStatusText } from './DealStatusText';
+
+interface DealCaptionProps {
+  deal: Deal;
+  today: string;
+}
+
+/** The merchant and the status. On a narrow screen the status wraps as a whole. */
+export function DealCaption({ deal, today }: DealCaptionProps): ReactElement {
+  return (
+    <View style={styles.caption}>
+      <Text variant="caption" color="textMuted">
+        {deal.merchant} ·
+      </Text>
+      <DealStatusText deal={deal} today={today} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.tiny },
+});
