@@ -103,6 +103,10 @@ export async function listInvoices(executor: Executor): Promise<Invoice[]> {
   return executor.select().from(invoices);
 }
 
+export async function insertInvoiceRow(executor: Executor, invoice: Invoice): Promise<void> {
+  await executor.insert(invoices).values(invoice);
+}
+
 /** Binds `rows` as one JSON array: building a statement with a parameter per value is slower. */
 export async function insertInvoiceRows(executor: Executor, rows: Invoice[]): Promise<void> {
   const fieldNames = Object.keys(getTableColumns(invoices)) as (keyof Invoice)[];

@@ -1,7 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Executor } from '@/db/database';
-import { deleteInvoiceRow, insertInvoiceRows, updateInvoiceRow } from '@/db/invoiceRepository';
+import {
+  deleteInvoiceRow,
+  insertInvoiceRow,
+  insertInvoiceRows,
+  updateInvoiceRow,
+} from '@/db/invoiceRepository';
 import { supersedeTombstones, upsertTombstone } from '@/db/tombstoneRepository';
 import { getInvoiceKey, type Invoice, type InvoiceDraft } from '@/domain/invoice';
 import { getNextTimestamp } from '@/domain/timestamp';
@@ -22,7 +27,7 @@ export async function insertInvoice(
 ): Promise<Invoice> {
   const updatedAt = await supersedeTombstones(executor, 'invoice', [getInvoiceKey(draft)]);
   const invoice = buildInvoice(draft, updatedAt);
-  await insertInvoiceRows(executor, [invoice]);
+  await insertInvoiceRow(executor, invoice);
   return invoice;
 }
 
