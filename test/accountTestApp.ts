@@ -56,7 +56,9 @@ export async function createBackedUpPhone(
 /** Creates a phone that has just signed in to an account whose backup holds `cloud`. */
 export async function createSecondPhone(cloud?: Partial<RecordSet>, local?: Partial<RecordSet>) {
   const phone = await createPhone((await createBackedUpPhone(cloud)).api);
-  if (local) {await phone.writeRecords(local);}
+  if (local) {
+    await phone.writeRecords(local);
+  }
   await phone.signIn();
   return phone;
 }

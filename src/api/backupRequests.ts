@@ -24,7 +24,9 @@ export async function downloadBackup(
     const timeout = TRANSFER_TIMEOUT_MS;
     return (await getBackup({ client, signal, timeout, responseValidator })).data;
   } catch (error) {
-    if (isNotFoundError(error)) {return null;}
+    if (isNotFoundError(error)) {
+      return null;
+    }
     throw error;
   }
 }
@@ -38,7 +40,9 @@ export async function uploadBackup(
   try {
     return (await saveBackup({ client, signal, timeout: TRANSFER_TIMEOUT_MS, body })).data;
   } catch (error) {
-    if (isAxiosError(error) && error.response?.status === HttpStatusCode.Conflict) {return null;}
+    if (isAxiosError(error) && error.response?.status === HttpStatusCode.Conflict) {
+      return null;
+    }
     throw error;
   }
 }

@@ -45,10 +45,18 @@ export type BackupStatus =
 
 export function getBackupStatus(state: AccountState, localRevision: number): BackupStatus {
   const { account, checkpoint, pauseReason, pendingDeletion } = state;
-  if (pendingDeletion) {return 'deletionPending';}
-  if (!account) {return 'guest';}
-  if (pauseReason) {return pauseReason === 'cloudUnchecked' ? 'pending' : 'paused';}
-  if (checkpoint?.localRevision !== localRevision) {return 'pending';}
+  if (pendingDeletion) {
+    return 'deletionPending';
+  }
+  if (!account) {
+    return 'guest';
+  }
+  if (pauseReason) {
+    return pauseReason === 'cloudUnchecked' ? 'pending' : 'paused';
+  }
+  if (checkpoint?.localRevision !== localRevision) {
+    return 'pending';
+  }
   return checkpoint.cloudRevision === 0 ? 'empty' : 'upToDate';
 }
 

@@ -4,6 +4,8 @@ import { useToast } from '@/context/ToastContext';
 export function useSuccessToast(): (operation: Promise<boolean>, message: string) => Promise<void> {
   const showToast = useToast();
   return async (operation, message) => {
-    if (await operation) {showToast({ message });}
+    if (await operation) {
+      showToast({ message });
+    }
   };
 }

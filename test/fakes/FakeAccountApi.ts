@@ -61,7 +61,9 @@ export class FakeAccountApi {
       if (session && this.userIdsByEmail.get(session.email) !== session.userId) {
         return { status: 204 };
       }
-      if (!session || session.isRevoked) {return UNAUTHORIZED;}
+      if (!session || session.isRevoked) {
+        return UNAUTHORIZED;
+      }
       this.backups.delete(session.userId);
       this.userIdsByEmail.delete(session.email);
       this.sessions.forEach((item) => (item.isRevoked ||= item.userId === session.userId));

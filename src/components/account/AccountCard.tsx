@@ -23,7 +23,9 @@ export function AccountCard({ onOpenAccount }: AccountCardProps): ReactElement {
   const isGuest = backupStatus === 'guest';
 
   function openRestoreOptions(): void {
-    if (pauseReason === 'unseenCloudCopy') {void loadCloudCopy();}
+    if (pauseReason === 'unseenCloudCopy') {
+      void loadCloudCopy();
+    }
     onOpenAccount();
   }
 

@@ -7,7 +7,9 @@ import { useAccount } from '@/hooks/useAccount';
 export function AccountFailureBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { failure } = useAccount();
-  if (!failure) {return null;}
+  if (!failure) {
+    return null;
+  }
 
   return (
     <Banner

@@ -12,8 +12,14 @@ import { SignInCard } from './SignInCard';
 export function AccountStatus(): ReactElement {
   const { backupStatus, cloudCopy, pauseReason } = useAccount();
 
-  if (backupStatus === 'deletionPending') {return <PendingDeletionCard />;}
-  if (backupStatus === 'guest') {return <SignInCard />;}
-  if (cloudCopy) {return <RestoreCard cloudCopy={cloudCopy} />;}
+  if (backupStatus === 'deletionPending') {
+    return <PendingDeletionCard />;
+  }
+  if (backupStatus === 'guest') {
+    return <SignInCard />;
+  }
+  if (cloudCopy) {
+    return <RestoreCard cloudCopy={cloudCopy} />;
+  }
   return pauseReason === 'otherAccount' ? <OtherAccountCard /> : <BackupCard />;
 }

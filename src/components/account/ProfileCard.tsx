@@ -11,7 +11,9 @@ export function ProfileCard(): ReactElement | null {
   const { signOut } = useServices();
   const { account } = useAccount();
   const guardWrite = useGuardedWrite();
-  if (!account) {return null;}
+  if (!account) {
+    return null;
+  }
 
   return (
     <Card isList>

@@ -26,7 +26,9 @@ export function RestoreCard({ cloudCopy }: RestoreCardProps): ReactElement | nul
   const state = useAccount();
   const phoneCounts = useLocalRecordCounts();
   const toastOnSuccess = useSuccessToast();
-  if (!phoneCounts) {return null;}
+  if (!phoneCounts) {
+    return null;
+  }
 
   const counts = { phone: phoneCounts, cloud: countRecords(cloudCopy.records) };
   const isRestoring = state.runningOperation === 'restore';

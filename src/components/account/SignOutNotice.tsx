@@ -13,7 +13,9 @@ const APPEARANCES = {
 export function SignOutNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { signOutReason } = useAccount();
-  if (!signOutReason) {return null;}
+  if (!signOutReason) {
+    return null;
+  }
 
   return (
     <Banner {...APPEARANCES[signOutReason]} message={t(`account.signOutReason.${signOutReason}`)} />

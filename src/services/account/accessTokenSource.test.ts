@@ -2,7 +2,6 @@ import { getBackup } from '@/api/generated';
 import { createBackedUpPhone, listCarrierCodes } from '@test/accountTestApp';
 import { buildErrorResponse } from '@test/fakes/FakeAccountApi';
 
-
 const REFRESH_ROUTE = 'POST /auth/session/refresh';
 
 test('a public request carries the Bearer header only while signed in', async () => {

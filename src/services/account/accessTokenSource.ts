@@ -14,7 +14,9 @@ export function createAccessTokenSource(context: AccountContext): AccessTokenSou
     try {
       return (await refreshSession({ client: apiClient, auth: refreshToken })).data;
     } catch (error) {
-      if (isUnauthorizedError(error)) {return null;}
+      if (isUnauthorizedError(error)) {
+        return null;
+      }
       throw error;
     }
   }
@@ -22,18 +24,26 @@ export function createAccessTokenSource(context: AccountContext): AccessTokenSou
   async function refreshTokens(refusedToken: string): Promise<string | null> {
     const { account } = accountStore.getState();
     const tokens = await context.readTokens();
-    if (!account || !tokens) {return null;}
-    if (tokens.accessToken !== refusedToken) {return tokens.accessToken;}
+    if (!account || !tokens) {
+      return null;
+    }
+    if (tokens.accessToken !== refusedToken) {
+      return tokens.accessToken;
+    }
 
     const session = await requestSession(tokens.refreshToken);
-    if (accountStore.getState().account !== account) {return null;}
+    if (accountStore.getState().account !== account) {
+      return null;
+    }
     await (session ? context.writeTokens(session) : expireSession(context));
     return session?.accessToken ?? null;
   }
 
   return {
     async getAccessToken() {
-      if (!accountStore.getState().account) {return null;}
+      if (!accountStore.getState().account) {
+        return null;
+      }
       // A locked keychain must not block requests for public content.
       const tokens = await context.readTokens().catch(() => null);
       return tokens?.accessToken ?? null;

@@ -11,11 +11,15 @@ import type { AccountContext } from './accountContext';
 /** Revokes and deletes the tokens of an ended session. They are kept for a retry while offline. */
 async function revokeStoredTokens(context: AccountContext): Promise<void> {
   const tokens = await context.readTokens();
-  if (!tokens) {return;}
+  if (!tokens) {
+    return;
+  }
   try {
     await requestRevocation(context.apiClient, tokens.refreshToken);
   } catch (error) {
-    if (!isUnauthorizedError(error)) {return;}
+    if (!isUnauthorizedError(error)) {
+      return;
+    }
   }
   await context.deleteTokens();
 }
@@ -32,7 +36,9 @@ export async function expireSession(context: AccountContext): Promise<void> {
 export function reconcileTokens(context: AccountContext): Promise<void> {
   return context.enqueueTask(async () => {
     const { account, pendingDeletion } = context.accountStore.getState();
-    if (pendingDeletion) {return;}
+    if (pendingDeletion) {
+      return;
+    }
     if (!account) {
       await revokeStoredTokens(context);
     } else if (!(await context.readTokens())) {
@@ -47,11 +53,15 @@ export function signIn(context: AccountContext, providerId: string): Promise<boo
   return context.runOperation('signIn', async ({ saveState }) => {
     const { account, pendingDeletion } = accountStore.getState();
     // New tokens would replace those that the session or the pending deletion needs.
-    if (account || pendingDeletion) {throw new AccountError('cancelled');}
+    if (account || pendingDeletion) {
+      throw new AccountError('cancelled');
+    }
 
     const request = buildAuthorizationRequest(providerId);
     const result = await adapters.authBrowser.requestAuthorization(request);
-    if (result.status !== 'granted') {throw new AccountError(result.status);}
+    if (result.status !== 'granted') {
+      throw new AccountError(result.status);
+    }
 
     const { userId, email, ...tokens } = await exchangeGrant(apiClient, result.grant);
     await revokeStoredTokens(context).catch(console.warn);
@@ -60,6 +70,8 @@ export function signIn(context: AccountContext, providerId: string): Promise<boo
       account: { userId, email, signedInAt: new Date().toISOString() },
       pauseReason: 'cloudUnchecked',
       signOutReason: null,
+      // After a device transfer, the stored id is that of the previous phone's upload.
+      unconfirmedUploadId: null,
     });
   });
 }

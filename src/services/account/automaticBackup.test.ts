@@ -3,7 +3,6 @@ import { createBackedUpPhone, createPhone, listCarrierCodes } from '@test/accoun
 import { TEST_INSTANT } from '@test/clock';
 import { buildErrorResponse } from '@test/fakes/FakeAccountApi';
 
-
 const MINUTE_MS = 60_000;
 
 function advanceMinutes(minuteCount: number) {

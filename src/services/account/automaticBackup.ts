@@ -12,10 +12,14 @@ const DEBOUNCE_MS = 5_000;
 function getBackupDelayMs({ accountStore, revisionStore }: AccountContext): number | null {
   const state = accountStore.getState();
   const status = getBackupStatus(state, revisionStore.getState().revision);
-  if (status !== 'pending' || state.cloudCopy || state.failure?.reason === 'tooLarge') {return null;}
+  if (status !== 'pending' || state.cloudCopy || state.failure?.reason === 'tooLarge') {
+    return null;
+  }
 
   const lastBackupAt = getOwnCheckpoint(state)?.lastBackupAt;
-  if (!lastBackupAt || state.pauseReason === 'cloudUnchecked') {return 0;}
+  if (!lastBackupAt || state.pauseReason === 'cloudUnchecked') {
+    return 0;
+  }
 
   // A negative `elapsedMs` means that the clock was set back, which must not stop backups.
   const elapsedMs = Date.now() - Date.parse(lastBackupAt);
@@ -25,11 +29,17 @@ function getBackupDelayMs({ accountStore, revisionStore }: AccountContext): numb
 /** Uploads pending changes, unless the last backup is more recent than `BACKUP_INTERVAL_MS`. */
 export async function backUpIfDue(context: AccountContext): Promise<void> {
   const { accountStore } = context;
-  if (getBackupDelayMs(context) !== 0 || accountStore.getState().runningOperation) {return;}
+  if (getBackupDelayMs(context) !== 0 || accountStore.getState().runningOperation) {
+    return;
+  }
 
   await context.runOperation('backup', async (operation) => {
-    if (accountStore.getState().pauseReason) {await checkCloudCopy(context, operation);}
-    if (getBackupDelayMs(context) === 0) {await backUpRecords(context, operation);}
+    if (accountStore.getState().pauseReason) {
+      await checkCloudCopy(context, operation);
+    }
+    if (getBackupDelayMs(context) === 0) {
+      await backUpRecords(context, operation);
+    }
   });
 }
 
@@ -41,7 +51,9 @@ export function scheduleBackups(context: AccountContext): () => void {
   function resetTimer(): void {
     clearTimeout(timer);
     const backupDelayMs = getBackupDelayMs(context);
-    if (backupDelayMs === null) {return;}
+    if (backupDelayMs === null) {
+      return;
+    }
     const hasFailed = accountStore.getState().failure?.operation === 'backup';
     const delayMs = hasFailed ? BACKUP_INTERVAL_MS : backupDelayMs;
     timer = setTimeout(() => void backUpIfDue(context), delayMs + DEBOUNCE_MS);

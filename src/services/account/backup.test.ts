@@ -103,6 +103,21 @@ test('an upload whose response was lost causes no conflict', async () => {
   expect(listCarrierCodes(phone.api.findBackup()?.document)).toEqual(['/CLOUD01', '/LOCAL01']);
 });
 
+test("a transferred database does not take the previous phone's upload for its own", async () => {
+  const { adapters, api, server, services } = await createBackedUpPhone();
+  server.setHandler('PUT /backup', (request) => ({
+    ...api.handlers['PUT /backup'](request),
+    status: 504,
+  }));
+  await services.backUpNow();
+  const newPhone = await createPhone(api, { sqlite: adapters.sqlite });
+  await newPhone.services.sendPendingRequests();
+
+  await newPhone.signIn();
+
+  expect(newPhone.getStatus()).toBe('paused');
+});
+
 test('signing in again to an unchanged backup asks nothing', async () => {
   const phone = await createBackedUpPhone();
   await phone.services.signOut();

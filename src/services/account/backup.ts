@@ -32,7 +32,9 @@ export async function checkCloudCopy(
 
   const patch = reconcileWithCloud(accountStore.getState(), { userId, cloud, local });
   await saveState(patch);
-  if (cloud && patch.pauseReason) {presentCloudCopy(context, cloud);}
+  if (cloud && patch.pauseReason) {
+    presentCloudCopy(context, cloud);
+  }
   return cloud;
 }
 
@@ -42,7 +44,9 @@ async function uploadRecords(
 ): Promise<'saved' | 'stale' | 'paused'> {
   const state = context.accountStore.getState();
   const checkpoint = getOwnCheckpoint(state);
-  if (!checkpoint || state.pauseReason) {return 'paused';}
+  if (!checkpoint || state.pauseReason) {
+    return 'paused';
+  }
 
   const uploadId = state.unconfirmedUploadId ?? randomUUID();
   await saveState({ unconfirmedUploadId: uploadId });
@@ -72,8 +76,12 @@ async function uploadRecords(
 /** Uploads the local records, unless that would overwrite a copy that this device has not seen. */
 export async function backUpRecords(context: AccountContext, operation: Operation): Promise<void> {
   const { pauseReason, pendingDeletion } = context.accountStore.getState();
-  if (pendingDeletion) {return;}
-  if (pauseReason) {await checkCloudCopy(context, operation);}
+  if (pendingDeletion) {
+    return;
+  }
+  if (pauseReason) {
+    await checkCloudCopy(context, operation);
+  }
 
   if ((await uploadRecords(context, operation)) === 'stale') {
     // Uploads resume only when the newer revision is this device's own unconfirmed upload.
@@ -99,8 +107,12 @@ export async function backUpNow(
 export function loadCloudCopy(context: AccountContext): Promise<boolean> {
   return context.runOperation('download', async (operation) => {
     const cloud = await checkCloudCopy(context, operation);
-    if (!cloud) {throw new AccountError('noBackup');}
-    if (!context.accountStore.getState().pauseReason) {presentCloudCopy(context, cloud);}
+    if (!cloud) {
+      throw new AccountError('noBackup');
+    }
+    if (!context.accountStore.getState().pauseReason) {
+      presentCloudCopy(context, cloud);
+    }
   });
 }
 

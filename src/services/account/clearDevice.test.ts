@@ -4,7 +4,6 @@ import { buildCarrier } from '@test/factories/carrier';
 import { buildDeal, buildFavoriteEntry } from '@test/factories/content';
 import { buildInvoice } from '@test/factories/invoice';
 
-
 test('clearing empties every table of user data', async () => {
   const invoice = buildInvoice();
   const { adapters, services } = await createBackedUpPhone({

@@ -8,12 +8,16 @@ async function sendDeletionRequest(
   language: Language,
 ): Promise<'deleted' | 'deletionRefused'> {
   const tokens = await context.readTokens();
-  if (!tokens) {return 'deletionRefused';}
+  if (!tokens) {
+    return 'deletionRefused';
+  }
   try {
     await requestDeletion(context.apiClient, tokens.refreshToken, { language });
     return 'deleted';
   } catch (error) {
-    if (isUnauthorizedError(error)) {return 'deletionRefused';}
+    if (isUnauthorizedError(error)) {
+      return 'deletionRefused';
+    }
     throw error;
   }
 }
@@ -21,7 +25,9 @@ async function sendDeletionRequest(
 /** Sends the pending deletion, if any. It stays pending until the server has answered. */
 export async function sendPendingDeletion(context: AccountContext): Promise<void> {
   const { pendingDeletion, runningOperation } = context.accountStore.getState();
-  if (!pendingDeletion || runningOperation === 'deletion') {return;}
+  if (!pendingDeletion || runningOperation === 'deletion') {
+    return;
+  }
 
   await context.runOperation('deletion', async () => {
     const signOutReason = await sendDeletionRequest(context, pendingDeletion.language);

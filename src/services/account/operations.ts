@@ -26,14 +26,24 @@ export interface OperationRunner {
 }
 
 function getFailureReason(error: unknown): AccountFailureReason {
-  if (error instanceof AccountError) {return error.reason;}
+  if (error instanceof AccountError) {
+    return error.reason;
+  }
   // A response outside the API's schema comes from a captive portal.
-  if (error instanceof z.ZodError) {return 'network';}
-  if (!isAxiosError(error)) {return 'device';}
+  if (error instanceof z.ZodError) {
+    return 'network';
+  }
+  if (!isAxiosError(error)) {
+    return 'device';
+  }
 
   const status = error.response?.status ?? 0;
-  if (status === HttpStatusCode.PayloadTooLarge) {return 'tooLarge';}
-  if (status === HttpStatusCode.TooManyRequests) {return 'rateLimited';}
+  if (status === HttpStatusCode.PayloadTooLarge) {
+    return 'tooLarge';
+  }
+  if (status === HttpStatusCode.TooManyRequests) {
+    return 'rateLimited';
+  }
   return status >= HttpStatusCode.BadRequest ? 'server' : 'network';
 }
 
@@ -49,12 +59,16 @@ export function createOperationRunner(access: AccountAccess): OperationRunner {
       const { signal } = controller;
 
       async function saveState(patch: Partial<AccountState>): Promise<void> {
-        if (signal.aborted) {throw new AccountError('cancelled');}
+        if (signal.aborted) {
+          throw new AccountError('cancelled');
+        }
         await saveAccountState(patch);
       }
 
       return enqueueTask(async () => {
-        if (signal.aborted) {return false;}
+        if (signal.aborted) {
+          return false;
+        }
         accountStore.setState({ runningOperation: name, failure: null });
         try {
           await work({ signal, saveState });

@@ -65,18 +65,24 @@ async function restoreRecords(
   accountStore.setState({ carrierCandidates: null });
 
   const isSuccessful = await context.runOperation('restore', async () => {
-    if (!cloudCopy) {throw new AccountError('noBackup');}
+    if (!cloudCopy) {
+      throw new AccountError('noBackup');
+    }
     try {
       await writeRestoredRecords(context, cloudCopy, buildRecords);
     } catch (error) {
-      if (!(error instanceof CarrierLimitError)) {throw error;}
+      if (!(error instanceof CarrierLimitError)) {
+        throw error;
+      }
       accountStore.setState({ carrierCandidates: error.carriers });
     }
   });
 
   const { carrierCandidates, checkpoint } = accountStore.getState();
   const isRestored = isSuccessful && !carrierCandidates;
-  if (isRestored && checkpoint?.localRevision === null) {void backUpNow(context);}
+  if (isRestored && checkpoint?.localRevision === null) {
+    void backUpNow(context);
+  }
   return isRestored;
 }
 
@@ -93,7 +99,9 @@ export function mergeCloudCopy(
     const local = await readRecordSet(executor);
     const tombstones = [...local.tombstones, ...discardedCarriers.map(createCarrierTombstone)];
     const merged = mergeRecordSets({ ...local, tombstones }, cloud);
-    if (merged.carriers.length > MAX_CARRIER_COUNT) {throw new CarrierLimitError(merged.carriers);}
+    if (merged.carriers.length > MAX_CARRIER_COUNT) {
+      throw new CarrierLimitError(merged.carriers);
+    }
     return merged;
   });
 }
