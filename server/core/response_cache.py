@@ -26,6 +26,8 @@ from core.topics import Topic
 MAX_ENTRY_AGE = timedelta(seconds=60)
 # Other parameters, such as `search`, have too many distinct values to produce hits.
 CACHEABLE_PARAMETERS = frozenset({"category", "cursor", "language"})
+# The host is among them because image URLs are absolute.
+VARYING_META_KEYS = ("HTTP_HOST", "QUERY_STRING", "HTTP_ACCEPT", "HTTP_ACCEPT_ENCODING")
 
 
 class CachedResponseMixin(APIView):
@@ -62,7 +64,7 @@ class ResponseCacheMiddleware:
         self.get_response = get_response
 
     def __call__(self, request: HttpRequest) -> HttpResponse:
-        view_class = _find_cached_view(request.path_info) if _is_cacheable(request) else None
+        view_class = _find_cached_view(request.path_info) if request.method == "GET" else None
         if view_class is None:
             return self.get_response(request)
 
@@ -74,7 +76,7 @@ class ResponseCacheMiddleware:
             return HttpResponse(entry.content, headers=entry.headers)
 
         response = self.get_response(request)
-        if response.status_code == 200:
+        if response.status_code == 200 and CACHEABLE_PARAMETERS.issuperset(request.GET):
             expires_at = _get_expiry_time(view_class, now)
             entry = CacheEntry(topic_version, expires_at, dict(response.headers), response.content)
             cache.set(entry_key, entry, MAX_ENTRY_AGE.total_seconds())
@@ -83,10 +85,6 @@ class ResponseCacheMiddleware:
 
 def invalidate_topic(topic: Topic) -> None:
     cache.set(_get_version_key(topic), uuid.uuid4().hex, timeout=None)
-
-
-def _is_cacheable(request: HttpRequest) -> bool:
-    return request.method == "GET" and CACHEABLE_PARAMETERS.issuperset(request.GET)
 
 
 @lru_cache(maxsize=1024)
@@ -103,12 +101,7 @@ def _get_version_key(topic: Topic) -> str:
 
 
 def _get_entry_key(request: HttpRequest) -> str:
-    # The origin is part of the key because image URLs are absolute.
-    variant = (
-        request.build_absolute_uri(),
-        request.META.get("HTTP_ACCEPT"),
-        request.META.get("HTTP_ACCEPT_ENCODING"),
-    )
+    variant = (request.scheme, request.path, *map(request.META.get, VARYING_META_KEYS))
     return f"response:{hashlib.sha256(repr(variant).encode()).hexdigest()}"
 
 

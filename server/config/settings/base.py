@@ -36,11 +36,12 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "django.middleware.http.ConditionalGetMiddleware",
+    "core.response_cache.ResponseCacheMiddleware",
+    # A cache hit skips the rest, whose response headers are part of the cache entry.
     "core.health.HealthCheckMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
-    "django.middleware.http.ConditionalGetMiddleware",
-    "core.response_cache.ResponseCacheMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "core.middleware.DefaultNoStoreMiddleware",
     "core.middleware.DatabaseUnavailableMiddleware",

@@ -26,6 +26,7 @@ def http_client(log_path):
         redis_url=f"redis://{closed_address}", data_directory=log_path.parent
     )
     environment["DATABASE_URL"] = f"postgres://{closed_address}/onglai"
+    environment["GUNICORN_CMD_ARGS"] = "--access-logfile -"
     with run_gunicorn(environment, log_path) as port, build_http_client(port) as client:
         yield client
 

@@ -1,7 +1,13 @@
 /* White on the accent color has a contrast of 3.1; the app's onAccent color has 6.0. */
 html .bg-primary-600.text-white,
-html .bg-primary-600 .text-white {
+html .bg-primary-600 .text-white,
+#changelist-actions {
   color: var(--color-base-950);
+}
+
+#changelist-actions button[name='index'] {
+  background: var(--color-base-950);
+  color: var(--color-base-100);
 }
 
 .sign-in-logo {
