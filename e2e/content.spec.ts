@@ -105,6 +105,8 @@ test('a swipe removes a favorite, and Undo restores it', async ({ app, page }) =
   await openFeed(app, 'deals');
   await starRow(app, 0);
   await app.openMoreScreen('favorites');
+  // Hovering waits until the list has laid out the row.
+  await app.getText(FIRST_DEAL).hover();
   const { y } = (await app.getText(FIRST_DEAL).boundingBox())!;
 
   await page.mouse.move(300, y);
