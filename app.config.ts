@@ -26,8 +26,8 @@ function readPurposeStrings(language: string): Record<string, string> {
   const localePath = path.join(LOCALES_DIRECTORY, `${language}.json`);
   const { permissions } = JSON.parse(readFileSync(localePath, 'utf8'));
   return {
-    NSCameraUsageDescription: permissions?.camera,
-    NSLocationWhenInUseUsageDescription: permissions?.location,
+    NSCameraUsageDescription: permissions.camera,
+    NSLocationWhenInUseUsageDescription: permissions.location,
   };
 }
 

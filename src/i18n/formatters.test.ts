@@ -19,6 +19,10 @@ test.each([
   expect(createFormatters('en').formatPeriod(periodId)).toBe(expected);
 });
 
+test('names a period with one word for month where months are numbered', () => {
+  expect(createFormatters('vi').formatPeriod('2026-09')).toBe('Tháng 9–10/2026');
+});
+
 test('numbers weekdays from Monday', () => {
   expect([1, 7].map(createFormatters('en').formatWeekday)).toEqual(['Mon', 'Sun']);
 });

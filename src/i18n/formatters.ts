@@ -4,6 +4,9 @@ import { addDaysToDate, TAIWAN_TIME_ZONE } from '@/domain/taiwanTime';
 
 const LONGEST_MONTH_DAY_COUNT = 31;
 
+/** These languages number their months, and `format.periodMonths` has the word for month. */
+const NUMBERED_MONTH_LANGUAGES = ['zh-Hant', 'zh-Hans', 'vi', 'ja', 'ko'];
+
 /**
  * Date parameters are ISO dates or ISO instants. Output is in Taiwan time, the Gregorian calendar
  * and ASCII digits, whatever the device's settings. The examples are English.
@@ -44,11 +47,17 @@ function createDateFormatter(
   };
 }
 
+function formatMonthNumber(date: string): string {
+  return String(new Date(date).getUTCMonth() + 1);
+}
+
 function createFormatters(i18n: I18n): Formatters {
   const t = i18n.getFixedT(i18n.language);
   const locale = `${i18n.language}-u-ca-gregory-nu-latn`;
   const numberFormat = new Intl.NumberFormat(locale);
-  const formatMonth = createDateFormatter(locale, { month: 'short' });
+  const formatMonth = NUMBERED_MONTH_LANGUAGES.includes(i18n.language)
+    ? formatMonthNumber
+    : createDateFormatter(locale, { month: 'short' });
   const formatWeekdayOfDate = createDateFormatter(locale, { weekday: 'short' });
 
   function formatPeriodMonths(periodId: string): string {
