@@ -620,7 +620,7 @@ paths:
           type: string
           minLength: 1
           maxLength: 120
-        description: minLng,minLat,maxLng,maxLat; at most 3 degrees a side.
+        description: minLng,minLat,maxLng,maxLat; at most 4 degrees a side.
         required: true
       - in: query
         name: category

@@ -61,6 +61,8 @@ def read_table(
     is_xlsx = content.startswith(XLSX_SIGNATURE)
     if is_xlsx:
         sheets = open_xlsx_sheets(content, max_size_bytes * MAX_XLSX_EXPANSION_FACTOR)
+    elif content.count(b"\n") > MAX_ROW_NUMBER:
+        raise ImportFileError(f"The file has more than {MAX_ROW_NUMBER:,} lines. Split it.")
     else:
         lines = io.StringIO(decode_text(content), newline=None).readlines()
         sheets = [read_csv_cells(lines, select_separator(lines, aliases))]

@@ -128,6 +128,11 @@ def test_refuses_more_rows_than_the_limit():
         read_content("name,city\n" + "A,x\n" * 3, max_row_count=2)
 
 
+def test_refuses_millions_of_empty_lines():
+    with pytest.raises(ImportFileError, match="more than 1,048,576 lines"):
+        read_content("name,city" + "\n" * 2**21, max_size_bytes=2**22)
+
+
 def test_refuses_an_xlsx_that_unpacks_beyond_the_limit():
     output = io.BytesIO()
     with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED) as archive:

@@ -3,6 +3,7 @@
 import math
 import uuid
 from collections import defaultdict
+from dataclasses import replace
 from itertools import product
 
 from django.db.models import Q
@@ -20,25 +21,26 @@ GridCell = tuple[str, int, int]
 def lock_stored_places(records: list[PlaceRecord]) -> dict[uuid.UUID | None, Place]:
     """Return the places that `records` identify, under each of their keys."""
     places = Place.objects.select_for_update().filter(
-        Q(import_key__in=[record.import_key for record in records])
+        Q(import_key__in=[record.lookup_key for record in records])
         | Q(osm_key__in=[record.osm_key for record in records if record.osm_key])
     )
     return {key: place for place in places for key in (place.import_key, place.osm_key) if key}
 
 
-def rekey_moved_places(records: list[PlaceRecord], category: str) -> None:
-    """Give a place that the file lacks the key of a new record with its name, close beside it."""
+def match_moved_places(records: list[PlaceRecord], category: str) -> list[PlaceRecord]:
+    """Set `previous_key` on each new record that lies beside an unmatched place of its name."""
     unmatched_places = index_unmatched_places(records, category)
     nearby_records = [record for record in records if list_neighbors(unmatched_places, record)]
     stored_keys = lock_stored_places(nearby_records).keys()
     moved_places: set[Place] = set()
+    moved_records = {}
     for record in nearby_records:
         neighbors = set(list_neighbors(unmatched_places, record)) - moved_places
         if neighbors and stored_keys.isdisjoint({record.import_key, record.osm_key}):
             place = min(neighbors, key=lambda place: math.dist(place.position, record.position))
-            place.import_key = record.import_key
+            moved_records[record.import_key] = replace(record, previous_key=place.import_key)
             moved_places.add(place)
-    Place.objects.bulk_update(moved_places, ["import_key"], batch_size=200)
+    return [moved_records.get(record.import_key, record) for record in records]
 
 
 def index_unmatched_places(

@@ -31,6 +31,12 @@ class PlaceRecord:
     position: Position
     # Only the fields that the row states, so that an empty cell never erases a stored value.
     optional_values: dict[str, str]
+    # The import key under which the place is stored, if it has moved since.
+    previous_key: uuid.UUID | None = None
+
+    @property
+    def lookup_key(self) -> uuid.UUID:
+        return self.previous_key or self.import_key
 
 
 def parse_place_record(row: TableRow) -> PlaceRecord:

@@ -10,7 +10,7 @@ from django.db import connection, transaction
 from core.imports import FileImporter, ImportFileError, ImportReport
 from core.tables import TableRow
 from places.importing.coordinates import RowError
-from places.importing.matching import lock_stored_places, rekey_moved_places
+from places.importing.matching import lock_stored_places, match_moved_places
 from places.importing.readers import MAX_FILE_MEGABYTES, read_place_rows
 from places.importing.records import PlaceRecord, parse_place_record
 from places.models import MAX_TEXT_LENGTH, HalalCertification, Place, PlaceCategory
@@ -52,7 +52,7 @@ def import_places(
     with connection.cursor() as cursor:
         # Serializes imports, so that two files that share a place cannot both create it.
         cursor.execute("SELECT pg_advisory_xact_lock(hashtext('import_places'))")
-    rekey_moved_places(records, category)
+    records = match_moved_places(records, category)
     counts: Counter[str] = Counter()
     for start in range(0, len(records), BATCH_SIZE):
         counts += save_records(records[start : start + BATCH_SIZE], category, source)
@@ -98,9 +98,9 @@ def save_records(records: list[PlaceRecord], category: str, source: str) -> Coun
     stored_places = lock_stored_places(records)
     changed_places = {}
     for record in records:
-        stored_place = stored_places.get(record.import_key) or stored_places.get(record.osm_key)
+        stored_place = stored_places.get(record.lookup_key) or stored_places.get(record.osm_key)
         place = stored_place or Place()
-        values = {
+        values: dict[str, str | float] = {
             "name": record.name,
             "category": category,
             **record.position._asdict(),
