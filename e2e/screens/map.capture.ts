@@ -27,10 +27,6 @@ test('map with places', async ({ app, page, t, captureScreen }) => {
   await getPlaceRow(page, GRAND_MOSQUE.name).click();
   await captureScreen('map-card');
 
-  await app.getButton(t('map.card.showDriver')).click();
-  await captureScreen('map-card-driver');
-
-  await app.getButton(t('common.done')).click();
   await selectPlaceCategory(app, 'store');
   await expect(getPlaceRow(page, 'Toko Nanas Jaya')).toBeVisible();
   await panMap(page, 120);
@@ -41,6 +37,10 @@ test('map with places', async ({ app, page, t, captureScreen }) => {
   await app.getButton(t('map.recenter')).click();
   await expect(app.getText(t('map.lastResults'))).toBeVisible();
   await captureScreen('map-offline');
+
+  await getPlaceRow(page, 'Toko Nanas Jaya').click();
+  await app.getButton(t('map.card.showDriver')).click();
+  await captureScreen('map-card-driver');
 });
 
 test('map without places', async ({ app, page, t, captureScreen }) => {

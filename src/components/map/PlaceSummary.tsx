@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { formatDistance, getDistanceMeters } from '@/domain/distance';
+import type { Language } from '@/domain/language';
 import { getPlaceNames, hasHalalClaim, type Place } from '@/domain/place';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { UserLocation } from '@/services/map/userLocation';
 import { spacing } from '@/theme';
 
-import { PlaceDistance } from './PlaceDistance';
 import { PlaceTile } from './PlaceTile';
 
 interface PlaceSummaryProps {
@@ -18,7 +19,19 @@ interface PlaceSummaryProps {
 }
 
 /** Below this window width, divided by the font scale, the distance moves under the name. */
-const MIN_INLINE_DISTANCE_WIDTH = 350;
+const MIN_WIDTH_FOR_DISTANCE_COLUMN = 350;
+
+function formatPlaceDistance(
+  place: Place,
+  { status, position }: UserLocation,
+  language: Language,
+): string | null {
+  if (!position) {
+    return null;
+  }
+  const distance = formatDistance(getDistanceMeters(position, place), language);
+  return status === 'approximate' ? `~${distance}` : distance;
+}
 
 export function PlaceSummary({
   place,
@@ -27,9 +40,10 @@ export function PlaceSummary({
 }: PlaceSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const { primaryName, secondaryName } = getPlaceNames(place, useLanguage());
-  const isDistanceInline = !isHeading && width / fontScale >= MIN_INLINE_DISTANCE_WIDTH;
-  const distance = <PlaceDistance place={place} userLocation={userLocation} />;
+  const language = useLanguage();
+  const { primaryName, secondaryName } = getPlaceNames(place, language);
+  const hasDistanceColumn = !isHeading && width / fontScale >= MIN_WIDTH_FOR_DISTANCE_COLUMN;
+  const distance = formatPlaceDistance(place, userLocation, language);
   const label = hasHalalClaim(place)
     ? t(`map.halal.${place.halalCertification}`)
     : t(`map.categories.${place.category}`);
@@ -45,14 +59,14 @@ export function PlaceSummary({
         >
           {primaryName}
         </Text>
-        <View style={styles.details}>
-          {!isDistanceInline && distance}
-          <Text variant="caption" color="textMuted" style={styles.caption}>
-            {secondaryName ? `${label} · ${secondaryName}` : label}
-          </Text>
-        </View>
+        <Text variant="caption" color="textMuted">
+          {distance && !hasDistanceColumn && (
+            <Text font="bold" color="text">{`${distance} · `}</Text>
+          )}
+          {secondaryName ? `${label} · ${secondaryName}` : label}
+        </Text>
       </View>
-      {isDistanceInline && distance}
+      {distance && hasDistanceColumn && <Text font="bold">{distance}</Text>}
     </View>
   );
 }
@@ -60,11 +74,4 @@ export function PlaceSummary({
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   texts: { flex: 1 },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.small,
-  },
-  caption: { flexShrink: 1 },
 });

@@ -9,7 +9,9 @@ import { createTestApp } from '@test/createTestApp';
 import { buildPlace } from '@test/factories/place';
 import { FakeMapView } from '@test/fakes/FakeMapView';
 import { renderApp } from '@test/renderApp';
-import { pressButton, pressControl } from '@test/userActions';
+import { flushUpdates, pressButton, pressControl } from '@test/userActions';
+
+import { MapScreen } from './MapScreen';
 
 const MOSQUE = buildPlace();
 const HOT_POT = buildPlace({
@@ -36,6 +38,13 @@ async function openMap(locationState: Partial<FakeLocationState> = {}) {
 
 function getMapProps() {
   return screen.UNSAFE_getByType(FakeMapView).props as MapViewProps;
+}
+
+async function navigateToMap(params: object) {
+  await act(async () =>
+    screen.UNSAFE_getByType(MapScreen).props.navigation.navigate('Map', params),
+  );
+  await flushUpdates();
 }
 
 function listDistances() {
@@ -120,6 +129,24 @@ test('says so when the phone has no maps app', async () => {
   await pressButton('Open in Maps');
 
   expect(await screen.findByText('No maps app was found on this phone.')).toBeOnTheScreen();
+});
+
+test('the category parameter selects its chip', async () => {
+  await openMap();
+
+  await navigateToMap({ category: 'store' });
+
+  expect(screen.getByRole('radio', { name: 'Store' })).toBeChecked();
+});
+
+test('the placeId parameter fetches a place that has no snapshot', async () => {
+  const { server } = await openMap();
+  const place = buildPlace({ name: 'Kaohsiung Mosque', lat: 22.627883, lng: 120.34198 });
+  server.setHandler(`GET /places/${place.id}`, () => ({ body: place }));
+
+  await navigateToMap({ placeId: place.id });
+
+  expect(await screen.findByRole('heading', { name: place.name })).toBeOnTheScreen();
 });
 
 test('the list works without a map', async () => {

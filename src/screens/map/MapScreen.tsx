@@ -46,7 +46,10 @@ export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactElement {
       <MapView
         key={loadAttemptCount}
         camera={search.camera}
-        insets={{ top: controlsHeight, bottom: getSheetHeight(height, isSheetCollapsed) }}
+        insets={{
+          top: controlsHeight,
+          bottom: getSheetHeight(height, isSheetCollapsed && !selectedPlace),
+        }}
         places={search.sortedPlaces}
         selectedPlace={selectedPlace}
         userPosition={userLocation.position ?? null}
