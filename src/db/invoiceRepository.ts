@@ -54,6 +54,13 @@ export async function findInvoiceByKey(
   return row;
 }
 
+export function listInvoicesByIds(
+  executor: Executor,
+  ids: string[],
+): Promise<InvoiceWithOutcome[]> {
+  return selectWithOutcomes(executor, inArray(invoices.id, ids));
+}
+
 /** Returns undated invoices first, then the others in descending order of `date`. */
 export function listInvoicesOfPeriod(
   executor: Executor,

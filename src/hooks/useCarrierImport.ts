@@ -26,7 +26,7 @@ export interface CarrierImportFlow {
 
 export function useCarrierImport(): CarrierImportFlow {
   const services = useServices();
-  const guardWrite = useGuardedWrite();
+  const runWrite = useGuardedWrite();
   const [state, setState] = useState<CarrierImportState>({ step: 'guide' });
   const [activeTask, setActiveTask] = useState<CarrierImportFlow['activeTask']>(null);
 
@@ -47,7 +47,7 @@ export function useCarrierImport(): CarrierImportFlow {
 
   async function confirmImport(carrierExport: CarrierExport): Promise<void> {
     setActiveTask('saving');
-    await guardWrite(async () => {
+    await runWrite(async () => {
       setState({ step: 'done', plan: await importCarrierInvoices(services, carrierExport) });
       services.adapters.haptics.notifySuccess();
     });

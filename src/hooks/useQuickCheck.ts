@@ -1,4 +1,5 @@
-import { useReducer, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useReducer, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { buildTypedDraft } from '@/domain/invoiceInput';
@@ -10,7 +11,7 @@ import {
 } from '@/domain/quickCheck';
 import type { SavedScan } from '@/domain/scanResult';
 import { useGuardedWrite } from '@/hooks/useGuardedWrite';
-import { revertScan, saveScan } from '@/services/scan/scanWrites';
+import { reloadScans, revertScan, saveScan } from '@/services/scan/scanWrites';
 
 type QuickCheckStep =
   { name: 'suffix' } | { name: 'fullNumber' } | { name: 'saved'; scan: SavedScan };
@@ -26,9 +27,23 @@ interface QuickCheck extends QuickCheckState {
 
 export function useQuickCheck(): QuickCheck {
   const services = useServices();
-  const guardWrite = useGuardedWrite();
+  const navigation = useNavigation();
+  const runWrite = useGuardedWrite();
   const [state, dispatch] = useReducer(reduceQuickCheck, INITIAL_QUICK_CHECK_STATE);
   const [step, setStep] = useState<QuickCheckStep>({ name: 'suffix' });
+
+  useEffect(() => {
+    if (step.name !== 'saved') {
+      return undefined;
+    }
+    // The claim steps can mark, edit or delete the saved invoice.
+    return navigation.addListener('focus', () =>
+      reloadScans(services, [step.scan]).then(
+        ([scan]) => setStep(scan ? { name: 'saved', scan } : { name: 'suffix' }),
+        console.warn,
+      ),
+    );
+  }, [navigation, services, step]);
 
   return {
     ...state,
@@ -39,7 +54,7 @@ export function useQuickCheck(): QuickCheck {
       setStep({ name: 'suffix' });
     },
     saveNumber: (number, periodId) =>
-      guardWrite(async () => {
+      runWrite(async () => {
         const input = {
           number,
           periodId,
@@ -51,7 +66,7 @@ export function useQuickCheck(): QuickCheck {
         setStep({ name: 'saved', scan: await saveScan(services, buildTypedDraft(input)) });
       }),
     undoSave: (scan) =>
-      guardWrite(async () => {
+      runWrite(async () => {
         await revertScan(services, scan);
         setStep({ name: 'suffix' });
       }),

@@ -13,7 +13,7 @@ import { spacing } from '@/theme';
 export function ReminderOffer(): ReactElement | null {
   const { t } = useTranslation();
   const services = useServices();
-  const guardWrite = useGuardedWrite();
+  const runWrite = useGuardedWrite();
   const canOffer = useStore(
     services.notificationPermissionStore,
     (state) => state.canOfferReminders,
@@ -39,13 +39,13 @@ export function ReminderOffer(): ReactElement | null {
           label={t('reminders.offerDecline')}
           variant="secondary"
           isCompact
-          onPress={() => guardWrite(services.dismissReminderOffer)}
+          onPress={() => runWrite(services.dismissReminderOffer)}
           style={styles.button}
         />
         <Button
           label={t('reminders.offerAccept')}
           isCompact
-          onPress={() => guardWrite(services.requestNotificationPermission)}
+          onPress={() => runWrite(services.requestNotificationPermission)}
           style={styles.button}
         />
       </View>

@@ -52,6 +52,15 @@ describe('QuickCheckScreen', () => {
     ]);
   });
 
+  it('shows a win as claimed on return from its claim steps', async () => {
+    await openQuickCheck();
+    await submitFullNumber('017', 'AB12305017');
+    await pressButton('How to claim');
+    await pressButton(/^Mark claimed/);
+    await pressButton('Back');
+    expect(await screen.findByText('Claimed')).toBeVisible();
+  });
+
   it('shows "Not won" when the other digits of a possible win differ', async () => {
     await openQuickCheck();
     await submitFullNumber('522', 'AB00000522');

@@ -6,10 +6,12 @@ import { FullNumberForm } from '@/components/quickCheck/FullNumberForm';
 import { Keypad } from '@/components/quickCheck/Keypad';
 import { NumbersUnavailable } from '@/components/quickCheck/NumbersUnavailable';
 import { PeriodSwitch } from '@/components/quickCheck/PeriodSwitch';
-import { SavedNumber } from '@/components/quickCheck/SavedNumber';
 import { SuffixCard } from '@/components/quickCheck/SuffixCard';
+import { ScanCard } from '@/components/scan/ScanCard';
+import { WinOverlay } from '@/components/scan/WinOverlay';
 import { Header, Screen, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
+import { useClaimableWins } from '@/hooks/useClaimableWins';
 import { useQuickCheck } from '@/hooks/useQuickCheck';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -18,6 +20,7 @@ export function QuickCheckScreen({ navigation }: RootScreenProps<'QuickCheck'>):
   const periods = useStore(useServices().recordsStore, (state) => state.periods);
   const [periodId, setPeriodId] = useState<string | null>(null);
   const { step, setStep, editSuffix, saveNumber, undoSave, ...state } = useQuickCheck();
+  const wins = useClaimableWins(step.name === 'saved' ? [step.scan] : []);
 
   // Selected once, so that a draw that arrives while the user types does not change the period.
   if (periodId === null && periods[0]) {
@@ -45,53 +48,56 @@ export function QuickCheckScreen({ navigation }: RootScreenProps<'QuickCheck'>):
     editSuffix({ type: 'clearDigits' });
   }
 
+  const keypad = (
+    <>
+      <Text variant="caption" color="textMuted" align="center">
+        {t('quickCheck.checkedCount', { count: state.checkedCount })}
+        {' · '}
+        {t('quickCheck.matchCount', { count: state.matchCount })}
+      </Text>
+      <Keypad
+        onDigit={(digit) => editSuffix({ type: 'appendDigit', digit, numbers: period })}
+        onDelete={() => editSuffix({ type: 'deleteDigit' })}
+        onClear={() => editSuffix({ type: 'clearDigits' })}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      header={
-        <>
-          {header}
-          <PeriodSwitch periodId={period.periodId} onChange={selectPeriod} />
-        </>
-      }
-      footer={
-        step.name !== 'fullNumber' && (
+    <WinOverlay wins={wins}>
+      <Screen
+        header={
           <>
-            <Text variant="caption" color="textMuted" align="center">
-              {t('quickCheck.checkedCount', { count: state.checkedCount })}
-              {' · '}
-              {t('quickCheck.matchCount', { count: state.matchCount })}
-            </Text>
-            <Keypad
-              onDigit={(digit) => editSuffix({ type: 'appendDigit', digit, numbers: period })}
-              onDelete={() => editSuffix({ type: 'deleteDigit' })}
-              onClear={() => editSuffix({ type: 'clearDigits' })}
-            />
+            {header}
+            <PeriodSwitch periodId={period.periodId} onChange={selectPeriod} />
           </>
-        )
-      }
-    >
-      {step.name === 'suffix' && (
-        <SuffixCard
-          digits={state.digits}
-          match={state.match}
-          period={period}
-          onEnterFullNumber={() => setStep({ name: 'fullNumber' })}
-        />
-      )}
-      {step.name === 'fullNumber' && (
-        <FullNumberForm
-          suffix={state.digits}
-          onSubmit={(number) => saveNumber(number, period.periodId)}
-          onCancel={() => setStep({ name: 'suffix' })}
-        />
-      )}
-      {step.name === 'saved' && (
-        <SavedNumber
-          scan={step.scan}
-          onUndo={() => undoSave(step.scan)}
-          onOpenClaim={(invoiceId) => navigation.navigate('Claim', { invoiceId })}
-        />
-      )}
-    </Screen>
+        }
+        footer={step.name !== 'fullNumber' && keypad}
+      >
+        {step.name === 'suffix' && (
+          <SuffixCard
+            digits={state.digits}
+            match={state.match}
+            period={period}
+            onEnterFullNumber={() => setStep({ name: 'fullNumber' })}
+          />
+        )}
+        {step.name === 'fullNumber' && (
+          <FullNumberForm
+            suffix={state.digits}
+            onSubmit={(number) => saveNumber(number, period.periodId)}
+            onCancel={() => setStep({ name: 'suffix' })}
+          />
+        )}
+        {step.name === 'saved' && (
+          <>
+            <ScanCard scan={step.scan} onUndo={() => undoSave(step.scan)} />
+            <Text variant="caption" color="textMuted" align="center">
+              {t('quickCheck.nextHint')}
+            </Text>
+          </>
+        )}
+      </Screen>
+    </WinOverlay>
   );
 }

@@ -89,6 +89,23 @@ describe('ScanScreen', () => {
     expect(app.adapters.scanner.previewProps).toBeNull();
   });
 
+  it('no longer counts a win that is marked claimed during the session', async () => {
+    await scanPayload(await openScanner(), WINNING_QR);
+    await pressButton('How to claim');
+    await pressButton(/^Mark claimed/);
+    await pressButton('Back');
+    expect(await screen.findByText('Claimed')).toBeVisible();
+    expect(screen.queryByText('200')).toBeNull();
+  });
+
+  it('shows each of two consecutive wins', async () => {
+    const app = await openScanner();
+    await scanPayload(app, WINNING_QR);
+    await scanPayload(app, buildLeftQrPayload({ ...WINNING_RECEIPT, number: 'AB12305017' }));
+    await pressButton('Next receipt');
+    expect(screen.getByText('1,000 TWD')).toBeVisible();
+  });
+
   it('withdraws the win of a Code 39 when the QR code shows a buyer tax ID', async () => {
     const app = await openScanner();
     await scanPayload(app, buildCode39Payload(WINNING_RECEIPT));

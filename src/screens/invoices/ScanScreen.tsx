@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { TotalsCard } from '@/components/invoices/TotalsCard';
 import { CameraPanel } from '@/components/scan/CameraPanel';
 import { ScanCard, ScanCardPlaceholder } from '@/components/scan/ScanCard';
-import { WinSheet } from '@/components/scan/WinSheet';
+import { WinOverlay } from '@/components/scan/WinOverlay';
 import { Banner, Header, Screen } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
@@ -20,15 +19,17 @@ import { createScanSession } from '@/services/scan/scanSession';
 export function ScanScreen({ navigation }: RootScreenProps<'Scan'>): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const guardWrite = useGuardedWrite();
+  const runWrite = useGuardedWrite();
   const showToast = useToast();
-  const isFocused = useIsFocused();
   const [session] = useState(() => createScanSession(services, services.adapters.haptics));
-  const [dismissedWinIds, setDismissedWinIds] = useState<string[]>([]);
   const { scans, failedDrafts, hint } = useStore(session.store);
   const wins = useClaimableWins(scans);
-  const visibleWin = wins.find(({ invoice }) => !dismissedWinIds.includes(invoice.id));
   const latestScan = scans.at(-1);
+
+  useEffect(
+    () => navigation.addListener('focus', () => session.refreshScans().catch(console.warn)),
+    [navigation, session],
+  );
 
   async function undoScan({ id, number }: Invoice): Promise<void> {
     await session.undoScan(id);
@@ -36,48 +37,43 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>): ReactElemen
   }
 
   return (
-    <Screen header={<Header title={t('scan.title')} onBack={navigation.goBack} />}>
-      {failedDrafts.length > 0 && (
-        <Banner
-          icon="alert-circle"
-          tone="error"
-          message={t('scan.saveFailed', { count: failedDrafts.length })}
-          action={{ label: t('common.retry'), onPress: session.retryFailedScans }}
-        />
-      )}
-      <CameraPanel
-        hint={t(`scan.hint.${hint}`)}
-        isWrongCode={hint !== 'default'}
-        onScan={session.handlePayload}
-        onTypeInstead={() => navigation.replace('InvoiceForm')}
-      >
-        {latestScan ? (
-          <ScanCard
-            scan={latestScan}
-            onUndo={() => guardWrite(() => undoScan(latestScan.invoice))}
+    <WinOverlay wins={wins}>
+      <Screen header={<Header title={t('scan.title')} onBack={navigation.goBack} />}>
+        {failedDrafts.length > 0 && (
+          <Banner
+            icon="alert-circle"
+            tone="error"
+            message={t('scan.saveFailed', { count: failedDrafts.length })}
+            action={{ label: t('common.retry'), onPress: session.retryFailedScans }}
           />
-        ) : (
-          <ScanCardPlaceholder />
         )}
-        <TotalsCard
-          totals={[
-            { label: t('scan.scannedCount'), value: scans.length },
-            { label: t('scan.winCount'), value: wins.length },
-            {
-              label: t('scan.amountToClaim'),
-              value: sumPrizeAmounts(wins),
-              isHighlighted: wins.length > 0,
-            },
-          ]}
-        />
-      </CameraPanel>
-      {isFocused && visibleWin && (
-        <WinSheet
-          win={visibleWin}
-          onDismiss={() => setDismissedWinIds([...dismissedWinIds, visibleWin.invoice.id])}
-          onOpenClaim={(invoiceId) => navigation.navigate('Claim', { invoiceId })}
-        />
-      )}
-    </Screen>
+        <CameraPanel
+          hint={t(`scan.hint.${hint}`)}
+          isWrongCode={hint !== 'default'}
+          onScan={session.handlePayload}
+          onTypeInstead={() => navigation.replace('InvoiceForm')}
+        >
+          {latestScan ? (
+            <ScanCard
+              scan={latestScan}
+              onUndo={() => runWrite(() => undoScan(latestScan.invoice))}
+            />
+          ) : (
+            <ScanCardPlaceholder />
+          )}
+          <TotalsCard
+            totals={[
+              { label: t('scan.scannedCount'), value: scans.length },
+              { label: t('scan.winCount'), value: wins.length },
+              {
+                label: t('scan.amountToClaim'),
+                value: sumPrizeAmounts(wins),
+                isHighlighted: wins.length > 0,
+              },
+            ]}
+          />
+        </CameraPanel>
+      </Screen>
+    </WinOverlay>
   );
 }

@@ -24,7 +24,7 @@ export function NotificationsScreen({
   const { t } = useTranslation();
   const { formatDateWithWeekday } = useFormatters();
   const services = useServices();
-  const guardWrite = useGuardedWrite();
+  const runWrite = useGuardedWrite();
   const settings = useStore(services.settingsStore);
   const permission = useStore(services.notificationPermissionStore, (state) => state.permission);
   const isGranted = permission === 'granted';
@@ -70,7 +70,7 @@ export function NotificationsScreen({
               )
             }
             isOn={isGranted && settings[name]}
-            onToggle={(isOn) => guardWrite(() => setToggle(name, isOn))}
+            onToggle={(isOn) => runWrite(() => setToggle(name, isOn))}
           />
         ))}
       </Card>

@@ -169,6 +169,16 @@ describe('Undo', () => {
   });
 });
 
+describe('refreshScans', () => {
+  it('drops a scan whose invoice was deleted', async () => {
+    const session = await createSession();
+    await session.scanPayloads(OTHER_QR, LEFT_QR);
+    await session.services.deleteInvoice(session.store.getState().scans[0]!.invoice.id);
+    await session.refreshScans();
+    expect(session.store.getState().scans).toMatchObject([{ invoice: RECEIPT }]);
+  });
+});
+
 describe('a failed write', () => {
   async function createSessionWithFailedScans(...payloads: string[]) {
     jest.spyOn(console, 'warn').mockImplementation();

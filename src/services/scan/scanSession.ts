@@ -5,7 +5,12 @@ import { getInvoiceKey, type InvoiceDraft } from '@/domain/invoice';
 import { buildScannedDraft, parseReceiptBarcode } from '@/domain/receiptBarcode';
 import type { SavedScan } from '@/domain/scanResult';
 import { createTaskQueue } from '@/domain/taskQueue';
-import { revertScan, saveScan, type ScanWriteDependencies } from '@/services/scan/scanWrites';
+import {
+  reloadScans,
+  revertScan,
+  saveScan,
+  type ScanWriteDependencies,
+} from '@/services/scan/scanWrites';
 
 /** A code counts as in view until no camera frame has reported it for this long. */
 const IN_VIEW_TIMEOUT_MS = 2_000;
@@ -26,6 +31,8 @@ interface ScanSession {
   /** Handles one camera frame. Writes are queued, and complete even after the screen closes. */
   handlePayload(payload: string): void;
   retryFailedScans(): void;
+  /** Applies the edits, deletions and claimed marks that other screens have saved. */
+  refreshScans(): Promise<void>;
   undoScan(invoiceId: string): Promise<void>;
 }
 
@@ -121,6 +128,11 @@ export function createScanSession(
       store.setState({ failedDrafts: [] });
       failedDrafts.forEach((draft) => void enqueueTask(() => saveDraft(draft, false)));
     },
+
+    refreshScans: () =>
+      enqueueTask(async () => {
+        store.setState({ scans: await reloadScans(dependencies, store.getState().scans) });
+      }),
 
     undoScan: (invoiceId) =>
       enqueueTask(async () => {

@@ -1,5 +1,5 @@
 import type { Executor } from '@/db/database';
-import { findInvoiceById, findInvoiceByKey } from '@/db/invoiceRepository';
+import { findInvoiceById, findInvoiceByKey, listInvoicesByIds } from '@/db/invoiceRepository';
 import { fillMissingFields, type InvoiceDraft } from '@/domain/invoice';
 import type { SavedScan } from '@/domain/scanResult';
 import type { CoreServices } from '@/services/coreServices';
@@ -33,6 +33,20 @@ export async function saveScan(
     return { ...stored, change: { kind: 'unchanged' } };
   }
   return writeInvoices((executor) => upsertDraft(executor, draft));
+}
+
+/** Returns `scans` with their invoices as now stored, without those that were deleted. */
+export async function reloadScans(
+  { database }: ScanWriteDependencies,
+  scans: SavedScan[],
+): Promise<SavedScan[]> {
+  const ids = scans.map(({ invoice }) => invoice.id);
+  const rows = await database.read((executor) => listInvoicesByIds(executor, ids));
+  const rowsById = new Map(rows.map((row) => [row.invoice.id, row]));
+  return scans.flatMap(({ invoice, change }) => {
+    const row = rowsById.get(invoice.id);
+    return row ? [{ ...row, change }] : [];
+  });
 }
 
 /** Deletes an inserted invoice, or resets the fields that the scan of an updated one could fill. */
