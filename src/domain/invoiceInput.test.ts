@@ -51,6 +51,11 @@ describe('buildTypedDraft', () => {
     expect(buildTypedDraft(buildInvoice({ totalTwd: 0 })).ineligibleReason).toBe('zeroTotal');
   });
 
+  test('an edit that keeps the total does not revert a scanned zeroTotal', () => {
+    const previous = buildInvoice({ totalTwd: 50, ineligibleReason: 'zeroTotal' });
+    expect(buildTypedDraft({ ...previous, store: 'Bakery' }, previous).isPrizeEligible).toBe(false);
+  });
+
   test.each([
     ['zeroTotal', true],
     ['voided', false],

@@ -43,7 +43,9 @@ function getEligibility(
   totalTwd: number | null,
   previous: Invoice | undefined,
 ): Pick<Invoice, 'isPrizeEligible' | 'ineligibleReason'> {
-  if (previous && !previous.isPrizeEligible && previous.ineligibleReason !== 'zeroTotal') {
+  const isZeroTotalCorrected =
+    previous?.ineligibleReason === 'zeroTotal' && totalTwd !== previous.totalTwd;
+  if (previous && !previous.isPrizeEligible && !isZeroTotalCorrected) {
     return { isPrizeEligible: false, ineligibleReason: previous.ineligibleReason };
   }
   return totalTwd === 0
