@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -15,28 +15,41 @@ const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface CarrierPagerProps {
   carriers: Carrier[];
-  initialIndex?: number;
+  /** The carrier to show; the first one if no carrier has this id. */
+  carrierId: string | undefined;
   renderCarrier(carrier: Carrier): ReactElement;
-  onChangeCarrier?(carrier: Carrier): void;
+  onChange(carrierId: string): void;
 }
 
 /** Pages horizontally through `carriers`, one screen width each, above a page indicator. */
 export function CarrierPager({
   carriers,
-  initialIndex = 0,
+  carrierId,
   renderCarrier,
-  onChangeCarrier,
+  onChange,
 }: CarrierPagerProps): ReactElement {
   const { width } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [pageIndex, setPageIndex] = useState(initialIndex);
+  const pageIndex = Math.max(
+    0,
+    carriers.findIndex(({ id }) => id === carrierId),
+  );
+  const visibleIndexRef = useRef(pageIndex);
+
+  useLayoutEffect(() => {
+    // Scrolling to a page that the user has swiped to would interrupt the gesture.
+    if (pageIndex !== visibleIndexRef.current) {
+      visibleIndexRef.current = pageIndex;
+      scrollViewRef.current?.scrollTo({ x: pageIndex * width, animated: false });
+    }
+  }, [pageIndex, width]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const visibleIndex = Math.round(nativeEvent.contentOffset.x / width);
     const visibleCarrier = carriers[visibleIndex];
-    if (visibleCarrier && visibleIndex !== pageIndex) {
-      setPageIndex(visibleIndex);
-      onChangeCarrier?.(visibleCarrier);
+    if (visibleCarrier && visibleIndex !== visibleIndexRef.current) {
+      visibleIndexRef.current = visibleIndex;
+      onChange(visibleCarrier.id);
     }
   }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,11 +12,11 @@ import { CarrierCard } from './CarrierCard';
 import { CarrierPager } from './CarrierPager';
 import { FirstCarrierCard } from './FirstCarrierCard';
 
-export function CarrierSection(): ReactElement {
+function CarrierCards(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const carriers = useCarriers();
-  const [defaultCarrier] = carriers;
+  const [carrierId, setCarrierId] = useState<string>();
 
   function renderCarrier({ id, label, code, isDefault }: Carrier): ReactElement {
     return (
@@ -45,11 +45,20 @@ export function CarrierSection(): ReactElement {
     );
   }
 
-  if (!defaultCarrier) {
-    return <FirstCarrierCard />;
-  }
+  return (
+    <CarrierPager
+      carriers={carriers}
+      carrierId={carrierId}
+      renderCarrier={renderCarrier}
+      onChange={setCarrierId}
+    />
+  );
+}
+
+export function CarrierSection(): ReactElement {
+  const [defaultCarrier] = useCarriers();
   // The key returns the pager to its first page when another carrier becomes the default.
-  return <CarrierPager key={defaultCarrier.id} carriers={carriers} renderCarrier={renderCarrier} />;
+  return defaultCarrier ? <CarrierCards key={defaultCarrier.id} /> : <FirstCarrierCard />;
 }
 
 const styles = StyleSheet.create({

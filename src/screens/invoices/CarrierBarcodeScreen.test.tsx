@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { ScrollView } from 'react-native';
 
 import { changeAppState } from '@test/appState';
 import { createTestApp } from '@test/createTestApp';
@@ -55,4 +56,32 @@ test('copies the code', async () => {
 
   await screen.findByText('Code copied');
   expect(setStringAsync).toHaveBeenCalledWith('/ABC1234');
+});
+
+describe('showing the second of two carriers', () => {
+  let app;
+  let scrollSpy;
+
+  beforeEach(async () => {
+    app = await createTestApp();
+    await app.services.saveCarrier({ label: 'Work', code: '/ABC1234', isDefault: true });
+    await app.services.saveCarrier({ label: 'Home', code: '/XYZ9876', isDefault: false });
+    await renderApp(app);
+    await pressButton('Show the barcode of Home');
+    scrollSpy = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+  });
+
+  test('the quick action scrolls to the default carrier', async () => {
+    await act(async () => app.adapters.quickActions.openPath('barcode'));
+
+    expect(screen.getByRole('heading', { name: 'Work' })).toBeVisible();
+    expect(scrollSpy).toHaveBeenLastCalledWith({ x: 0, animated: false });
+  });
+
+  test('a swipe changes the title and is not interrupted by scrollTo', async () => {
+    fireEvent.scroll(screen.getByText('/XYZ9876'), { nativeEvent: { contentOffset: { x: 100 } } });
+
+    expect(await screen.findByRole('heading', { name: 'Work' })).toBeVisible();
+    expect(scrollSpy).not.toHaveBeenCalled();
+  });
 });

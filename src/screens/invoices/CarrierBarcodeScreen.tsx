@@ -57,9 +57,9 @@ export function CarrierBarcodeScreen({
           // A new order remounts the pager on the page of `carrier`.
           key={carriers.map(({ id }) => id).join()}
           carriers={carriers}
-          initialIndex={carriers.indexOf(carrier)}
+          carrierId={carrier.id}
           renderCarrier={({ code }) => <CheckoutBarcode code={code} isNarrow={isNarrow} />}
-          onChangeCarrier={({ id }) => navigation.setParams({ carrierId: id })}
+          onChange={(carrierId) => navigation.setParams({ carrierId })}
         />
         <Button
           label={t(isNarrow ? 'carriers.barcode.widen' : 'carriers.barcode.narrow')}
