@@ -3,7 +3,15 @@ import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DiscardGuard, IconButton, Screen, TextField, ToggleRow } from '@/components/ui';
+import {
+  Button,
+  DeleteButton,
+  DiscardGuard,
+  IconButton,
+  Screen,
+  TextField,
+  ToggleRow,
+} from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { type Carrier, carrierCodeSchema, MAX_CARRIER_LABEL_LENGTH } from '@/domain/carrier';
 import { useCarriers } from '@/hooks/useCarriers';
@@ -12,7 +20,6 @@ import { useFormExit } from '@/hooks/useFormExit';
 import { useGuardedWrite } from '@/hooks/useGuardedWrite';
 
 import { CarrierPreview } from './CarrierPreview';
-import { DeleteCarrierButton } from './DeleteCarrierButton';
 
 interface CarrierFormProps {
   header: ReactNode;
@@ -29,7 +36,7 @@ export function CarrierForm({
   onScanCode,
 }: CarrierFormProps): ReactElement {
   const { t } = useTranslation();
-  const { saveCarrier } = useServices();
+  const { deleteCarrier, saveCarrier } = useServices();
   const runWrite = useGuardedWrite();
   const { isExiting, exitForm } = useFormExit();
   const { validateLabel, validateCode } = useCarrierValidators(carrier?.id);
@@ -110,8 +117,11 @@ export function CarrierForm({
         </form.Field>
       )}
       {carrier && (
-        <DeleteCarrierButton
-          carrier={carrier}
+        <DeleteButton
+          label={t('carriers.form.delete')}
+          confirmTitle={t('carriers.form.deleteTitle', { label: carrier.label })}
+          confirmMessage={t('carriers.form.deleteMessage')}
+          deleteRecord={() => deleteCarrier(carrier.id)}
           onDeleted={() => exitForm(StackActions.popToTop())}
         />
       )}

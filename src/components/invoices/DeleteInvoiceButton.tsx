@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteButton } from '@/components/ui/DeleteButton';
+import { DeleteButton } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import type { Invoice } from '@/domain/invoice';

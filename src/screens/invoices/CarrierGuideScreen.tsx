@@ -2,14 +2,15 @@ import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, Header, ListRow, Screen, Text } from '@/components/ui';
+import { GuideSteps } from '@/components/carriers/GuideSteps';
+import { Banner, Button, Header, Screen, Text } from '@/components/ui';
 import { E_INVOICE_PLATFORM_URL } from '@/constants';
 import type { RootScreenProps } from '@/navigation/types';
 
 const STEPS = [
-  { name: 'visit', icon: 'globe-outline' },
-  { name: 'register', icon: 'person-add-outline' },
-  { name: 'save', icon: 'barcode-outline' },
+  { key: 'carriers.guide.visit', icon: 'globe-outline' },
+  { key: 'carriers.guide.register', icon: 'person-add-outline' },
+  { key: 'carriers.guide.save', icon: 'barcode-outline' },
 ] as const;
 
 export function CarrierGuideScreen({ navigation }: RootScreenProps<'CarrierGuide'>): ReactElement {
@@ -34,17 +35,7 @@ export function CarrierGuideScreen({ navigation }: RootScreenProps<'CarrierGuide
       }
     >
       <Text color="textMuted">{t('carriers.guide.intro')}</Text>
-      <Card isList>
-        {STEPS.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            tone="accent"
-            title={t(`carriers.guide.${name}Title`)}
-            subtitle={t(`carriers.guide.${name}Message`)}
-          />
-        ))}
-      </Card>
+      <GuideSteps steps={STEPS} />
       <Banner icon="shield-checkmark-outline" tone="info" message={t('carriers.guide.warning')} />
     </Screen>
   );

@@ -77,7 +77,7 @@ export function createCarrierCommands(
   { writeRecords }: Pick<CoreServices, 'writeRecords'>,
   recordsStore: RecordsStore,
 ): CarrierCommands {
-  async function commit(work: (executor: Executor) => Promise<void>): Promise<void> {
+  async function commitChange(work: (executor: Executor) => Promise<void>): Promise<void> {
     const carriers = await writeRecords(async (executor) => {
       await work(executor);
       return listCarriers(executor);
@@ -86,7 +86,7 @@ export function createCarrierCommands(
   }
 
   return {
-    saveCarrier: (input) => commit((executor) => writeCarrier(executor, input)),
-    deleteCarrier: (id) => commit((executor) => removeCarrier(executor, id)),
+    saveCarrier: (input) => commitChange((executor) => writeCarrier(executor, input)),
+    deleteCarrier: (id) => commitChange((executor) => removeCarrier(executor, id)),
   };
 }
