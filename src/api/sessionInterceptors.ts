@@ -5,8 +5,8 @@ import { isUnauthorizedError } from './accountRequests';
 export interface AccessTokenSource {
   /** Resolves to `null` for a guest. */
   getAccessToken(): Promise<string | null>;
-  /** Resolves to a token newer than `refusedToken`, or to `null` when the session has ended. */
-  renewAccessToken(refusedToken: string): Promise<string | null>;
+  /** Resolves to a token newer than `staleToken`, or to `null` when the session has ended. */
+  renewAccessToken(staleToken: string): Promise<string | null>;
 }
 
 /** Adds the Bearer header to every request without one, and retries a 401 once with a new token. */

@@ -22,7 +22,7 @@ export const accountStateSchema = z.object({
   checkpoint: checkpointSchema.nullable(),
   /** Why no upload may run. */
   pauseReason: z.enum(['cloudUnchecked', 'unseenCloudCopy', 'otherAccount']).nullable(),
-  /** The `uploadId` of a request whose response has not arrived. */
+  /** The `uploadId` of the last upload, until a response or a download shows its outcome. */
   unconfirmedUploadId: z.string().nullable(),
   pendingDeletion: z.object({ language: z.enum(LANGUAGES) }).nullable(),
   /** Why the last session ended, unless the user signed out. */
@@ -83,7 +83,10 @@ export function reconcileWithCloud(
   if (cloud) {
     const checkpoint = getOwnCheckpoint(state);
     const isOwnUpload = cloud.uploadId !== null && cloud.uploadId === state.unconfirmedUploadId;
-    return checkpoint && (isOwnUpload || checkpoint.cloudRevision === cloud.revision)
+    // A sign-in sets `pauseReason`. Anyone may have changed the records while signed out.
+    const needsConsent = state.pauseReason !== null && checkpoint?.localRevision !== local.revision;
+    const isCheckpointCurrent = checkpoint?.cloudRevision === cloud.revision;
+    return checkpoint && (isOwnUpload || (isCheckpointCurrent && !needsConsent))
       ? { pauseReason: null, checkpoint: { ...checkpoint, cloudRevision: cloud.revision } }
       : { pauseReason: 'unseenCloudCopy' };
   }

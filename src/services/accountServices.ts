@@ -1,19 +1,20 @@
 import { type IdentityProvider, listIdentityProviders } from '@/api/generated';
 import { installSessionInterceptors } from '@/api/sessionInterceptors';
 import { readRecordCounts } from '@/db/recordSetRepository';
+import { getBackupStatus } from '@/domain/accountState';
 import type { RecordCounts } from '@/domain/backupDocument';
 import type { Carrier } from '@/domain/carrier';
 import { type AccountAccess, createAccountStore } from '@/stores/accountStore';
 
 import { createAccessTokenSource } from './account/accessTokenSource';
-import type { AccountContext, AccountDependencies } from './account/accountContext';
+import type { AccountDependencies } from './account/accountContext';
 import { reconcileTokens, signIn, signOut } from './account/authentication';
 import { backUpIfDue, scheduleBackups } from './account/automaticBackup';
 import { backUpNow, loadCloudCopy, overwriteCloudCopy } from './account/backup';
 import { clearDevice } from './account/clearDevice';
 import { deleteCloudData, sendPendingDeletion } from './account/deletion';
 import { createOperationRunner } from './account/operations';
-import { mergeCloudCopy, replaceWithCloudCopy } from './account/restore';
+import { cancelRestore, mergeCloudCopy, replaceWithCloudCopy } from './account/restore';
 import { createTokenStorage } from './account/tokenStorage';
 import type { CoreServices } from './coreServices';
 
@@ -30,7 +31,7 @@ export interface AccountServices extends Pick<AccountAccess, 'accountStore'> {
   overwriteCloudCopy(): Promise<boolean>;
   cancelRestore(): void;
   cancelCarrierChoice(): void;
-  /** Keeps the failure of a backup or a deletion, which is still pending. */
+  /** Keeps the failure of a deletion, and that of a backup while changes are pending. */
   dismissFailure(): void;
   deleteCloudData(): Promise<void>;
   clearDevice(): Promise<void>;
@@ -42,16 +43,17 @@ export interface AccountServices extends Pick<AccountAccess, 'accountStore'> {
 export async function createAccountServices(
   dependencies: AccountDependencies,
 ): Promise<AccountServices> {
-  const { adapters, apiClient, database } = dependencies;
+  const { adapters, apiClient, database, revisionStore } = dependencies;
   const access = await createAccountStore(database);
   const { accountStore } = access;
-  const context: AccountContext = {
+  const sessionContext = {
     ...dependencies,
     ...access,
     ...createOperationRunner(access),
     ...createTokenStorage(adapters.sessionStorage),
   };
-  installSessionInterceptors(apiClient.instance, createAccessTokenSource(context));
+  const context = { ...sessionContext, ...createAccessTokenSource(sessionContext) };
+  installSessionInterceptors(apiClient.instance, context);
 
   return {
     accountStore,
@@ -67,11 +69,14 @@ export async function createAccountServices(
     mergeCloudCopy: (discardedCarriers = []) => mergeCloudCopy(context, discardedCarriers),
     replaceWithCloudCopy: () => replaceWithCloudCopy(context),
     overwriteCloudCopy: () => overwriteCloudCopy(context),
-    cancelRestore: () => accountStore.setState({ cloudCopy: null, carrierCandidates: null }),
+    cancelRestore: () => cancelRestore(context),
     cancelCarrierChoice: () => accountStore.setState({ carrierCandidates: null }),
     dismissFailure() {
-      const operation = accountStore.getState().failure?.operation;
-      if (operation !== 'backup' && operation !== 'deletion') {
+      const state = accountStore.getState();
+      const operation = state.failure?.operation;
+      const isBackupPending =
+        getBackupStatus(state, revisionStore.getState().revision) === 'pending';
+      if (operation !== 'deletion' && !(operation === 'backup' && isBackupPending)) {
         accountStore.setState({ failure: null });
       }
     },

@@ -55,6 +55,7 @@ export function RestoreCard({ cloudCopy }: RestoreCardProps): ReactElement | nul
           label={t('account.restore')}
           icon="cloud-download-outline"
           isLoading={isRestoring}
+          isDisabled={state.runningOperation !== null}
           onPress={() => toastOnSuccess(replaceWithCloudCopy(), t('restore.done'))}
         />
       )}

@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountFailureBanner } from '@/components/account/AccountFailureBanner';
@@ -14,12 +15,15 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
   const { t } = useTranslation();
   const { cancelRestore, dismissFailure } = useServices();
 
-  useEffect(
-    () => () => {
-      cancelRestore();
-      dismissFailure();
-    },
-    [cancelRestore, dismissFailure],
+  // On blur, not on unmount: a link can cover the screen, and an open restore suspends backups.
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        cancelRestore();
+        dismissFailure();
+      },
+      [cancelRestore, dismissFailure],
+    ),
   );
 
   return (

@@ -20,6 +20,7 @@ test('a public request carries the Bearer header only while signed in', async ()
 
 test('concurrent requests with an expired token share one refresh', async () => {
   const { api, server, services } = await createBackedUpPhone();
+  server.requests.length = 0;
   api.expireAccessTokens();
 
   await Promise.all([1, 2, 3].map(() => getBackup({ client: services.apiClient })));
@@ -30,15 +31,19 @@ test('concurrent requests with an expired token share one refresh', async () => 
 test('an upload is repeated with its body after a refresh', async () => {
   const phone = await createBackedUpPhone();
   await phone.addCarrier('/LOCAL01');
-  phone.api.expireAccessTokens();
+  const backup = phone.services.backUpNow();
+  const sendResponse = await phone.holdRequest('PUT /backup');
 
-  await phone.services.backUpNow();
+  phone.api.expireAccessTokens();
+  sendResponse();
+  await backup;
 
   expect(listCarrierCodes(phone.api.findBackup()?.document)).toEqual(['/CLOUD01', '/LOCAL01']);
 });
 
 test('a request is repeated only once', async () => {
   const { server, services } = await createBackedUpPhone();
+  server.requests.length = 0;
   server.setHandler('GET /backup', () => buildErrorResponse(401, 'token_not_valid'));
 
   await services.loadCloudCopy();

@@ -2,10 +2,10 @@ import { isUnauthorizedError } from '@/api/accountRequests';
 import { refreshSession, type Session } from '@/api/generated';
 import type { AccessTokenSource } from '@/api/sessionInterceptors';
 
-import type { AccountContext } from './accountContext';
+import type { SessionContext } from './accountContext';
 import { expireSession } from './authentication';
 
-export function createAccessTokenSource(context: AccountContext): AccessTokenSource {
+export function createAccessTokenSource(context: SessionContext): AccessTokenSource {
   const { accountStore, apiClient } = context;
   let runningRefresh: Promise<string | null> | null = null;
 
@@ -21,13 +21,13 @@ export function createAccessTokenSource(context: AccountContext): AccessTokenSou
     }
   }
 
-  async function refreshTokens(refusedToken: string): Promise<string | null> {
+  async function refreshTokens(staleToken: string): Promise<string | null> {
     const { account } = accountStore.getState();
     const tokens = await context.readTokens();
     if (!account || !tokens) {
       return null;
     }
-    if (tokens.accessToken !== refusedToken) {
+    if (tokens.accessToken !== staleToken) {
       return tokens.accessToken;
     }
 
@@ -48,8 +48,8 @@ export function createAccessTokenSource(context: AccountContext): AccessTokenSou
       const tokens = await context.readTokens().catch(() => null);
       return tokens?.accessToken ?? null;
     },
-    renewAccessToken(refusedToken) {
-      runningRefresh ??= refreshTokens(refusedToken).finally(() => {
+    renewAccessToken(staleToken) {
+      runningRefresh ??= refreshTokens(staleToken).finally(() => {
         runningRefresh = null;
       });
       return runningRefresh;

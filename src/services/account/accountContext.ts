@@ -1,3 +1,4 @@
+import type { AccessTokenSource } from '@/api/sessionInterceptors';
 import type { ContentServices } from '@/services/contentServices';
 import type { CoreServices } from '@/services/coreServices';
 import type { RecordServices } from '@/services/recordServices';
@@ -12,8 +13,10 @@ export type AccountDependencies = CoreServices &
   ContentServices &
   ReminderServices;
 
+export type SessionContext = AccountDependencies & AccountAccess & OperationRunner & TokenStorage;
+
 /** The first parameter of every account use case. */
-export type AccountContext = AccountDependencies & AccountAccess & OperationRunner & TokenStorage;
+export type AccountContext = SessionContext & AccessTokenSource;
 
 export function getUserId({ accountStore }: AccountContext): string {
   const { account } = accountStore.getState();

@@ -6,7 +6,7 @@ import {
 } from '@/api/accountRequests';
 import { AccountError } from '@/domain/accountError';
 
-import type { AccountContext } from './accountContext';
+import type { AccountContext, SessionContext } from './accountContext';
 
 /** Revokes and deletes the tokens of an ended session. They are kept for a retry while offline. */
 async function revokeStoredTokens(context: AccountContext): Promise<void> {
@@ -24,7 +24,7 @@ async function revokeStoredTokens(context: AccountContext): Promise<void> {
   await context.deleteTokens();
 }
 
-export async function expireSession(context: AccountContext): Promise<void> {
+export async function expireSession(context: SessionContext): Promise<void> {
   await context.interruptOperations({ account: null, signOutReason: 'sessionExpired' });
   await context.deleteTokens();
 }
@@ -70,7 +70,7 @@ export function signIn(context: AccountContext, providerId: string): Promise<boo
       account: { userId, email, signedInAt: new Date().toISOString() },
       pauseReason: 'cloudUnchecked',
       signOutReason: null,
-      // After a device transfer, the stored id is that of the previous phone's upload.
+      // An upload of an earlier session must not resume backups without the user's decision.
       unconfirmedUploadId: null,
     });
   });

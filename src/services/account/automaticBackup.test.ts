@@ -69,7 +69,7 @@ test('a restart does not shorten the interval', async () => {
 
 test('a failed upload is retried once per interval', async () => {
   const phone = await createRunningPhone();
-  phone.server.isReachable = false;
+  phone.server.setHandler('PUT /backup', () => buildErrorResponse(503, 'service_unavailable'));
   await phone.addCarrier('/LOCAL01');
 
   await advanceMinutes(35);
@@ -105,4 +105,26 @@ test('nothing is uploaded while the user decides about a restore', async () => {
   await advanceMinutes(60);
 
   expect(listCarrierCodes(phone.api.findBackup()?.document)).toEqual(['/CLOUD01']);
+});
+
+test('a restore that is cancelled during its download does not stop backups', async () => {
+  const phone = await createRunningPhone();
+  const download = phone.services.loadCloudCopy();
+  const sendResponse = await phone.holdRequest('GET /backup');
+  phone.services.cancelRestore();
+  sendResponse();
+  await download;
+
+  await phone.addCarrier('/LOCAL01');
+  await advanceMinutes(11);
+
+  expect(phone.getStatus()).toBe('upToDate');
+});
+
+test('returning to the foreground during a sign-in downloads the cloud copy once', async () => {
+  const phone = await createPhone((await createBackedUpPhone()).api);
+
+  await Promise.all([phone.signIn(), phone.services.sendPendingRequests()]);
+
+  expect(phone.server.listRequests('GET /backup')).toHaveLength(1);
 });

@@ -34,7 +34,7 @@ export async function backUpIfDue(context: AccountContext): Promise<void> {
   }
 
   await context.runOperation('backup', async (operation) => {
-    if (accountStore.getState().pauseReason) {
+    if (accountStore.getState().pauseReason === 'cloudUnchecked') {
       await checkCloudCopy(context, operation);
     }
     if (getBackupDelayMs(context) === 0) {

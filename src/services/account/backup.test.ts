@@ -1,11 +1,13 @@
 import { AxiosError } from 'axios';
 
+import { readAccountState, updateAccountState } from '@/db/accountStateRepository';
 import {
   createBackedUpPhone,
   createPhone,
   createSecondPhone,
   listCarrierCodes,
 } from '@test/accountTestApp';
+import { buildCarrier } from '@test/factories/carrier';
 import { buildInvoice } from '@test/factories/invoice';
 import { buildErrorResponse } from '@test/fakes/FakeAccountApi';
 
@@ -118,6 +120,34 @@ test("a transferred database does not take the previous phone's upload for its o
   expect(newPhone.getStatus()).toBe('paused');
 });
 
+test('a database snapshot from before a retried upload does not overwrite that upload', async () => {
+  const phone = await createBackedUpPhone();
+  const { adapters, api, server, services } = phone;
+  server.setHandler('PUT /backup', () => buildErrorResponse(503, 'service_unavailable'));
+  await services.backUpNow();
+  const snapshotState = await services.database.read(readAccountState);
+  const snapshotRecords = await phone.readRecords();
+  api.installHandlers(server);
+  await phone.addCarrier('/LOCAL01');
+  await services.backUpNow();
+  await phone.writeRecords(snapshotRecords);
+  await services.database.transaction((executor) => updateAccountState(executor, snapshotState));
+
+  await (await createPhone(api, adapters)).services.backUpNow();
+
+  expect(listCarrierCodes(api.findBackup()?.document)).toEqual(['/CLOUD01', '/LOCAL01']);
+});
+
+test('an expired access token does not make the app send the document twice', async () => {
+  const { api, server, services } = await createBackedUpPhone();
+  const previousUploadCount = server.listRequests('PUT /backup').length;
+  api.expireAccessTokens();
+
+  expect(await services.backUpNow()).toBe(true);
+
+  expect(server.listRequests('PUT /backup')).toHaveLength(previousUploadCount + 1);
+});
+
 test('signing in again to an unchanged backup asks nothing', async () => {
   const phone = await createBackedUpPhone();
   await phone.services.signOut();
@@ -125,6 +155,31 @@ test('signing in again to an unchanged backup asks nothing', async () => {
   await phone.signIn();
 
   expect(phone.getStatus()).toBe('upToDate');
+});
+
+test('a phone that was emptied while signed out cannot erase the backup', async () => {
+  const phone = await createBackedUpPhone();
+  await phone.services.signOut();
+  await phone.writeRecords({});
+
+  await phone.signIn();
+  await phone.services.backUpNow();
+
+  expect(listCarrierCodes(phone.api.findBackup()?.document)).toEqual(['/CLOUD01']);
+  expect(phone.getStatus()).toBe('paused');
+});
+
+test("another account's tombstones are not uploaded without asking", async () => {
+  const carrier = buildCarrier();
+  const phone = await createBackedUpPhone({ carriers: [carrier] });
+  await phone.services.deleteCarrier(carrier.id);
+  await phone.services.signOut();
+  await phone.signIn('roommate@example.com');
+  await phone.addCarrier('/LOCAL01');
+
+  await phone.services.backUpNow();
+
+  expect(phone.api.findBackup('roommate@example.com')?.document.tombstones).toEqual([]);
 });
 
 test('records of another account are uploaded only after the user agrees', async () => {
@@ -172,4 +227,14 @@ test.each([
 
   expect(phone.getState().failure).toEqual({ operation: 'backup', reason });
   expect(phone.getStatus()).toBe('pending');
+});
+
+test('leaving the screen dismisses a failed backup when no change is pending', async () => {
+  const phone = await createBackedUpPhone();
+  phone.server.isReachable = false;
+  await phone.services.backUpNow();
+
+  phone.services.dismissFailure();
+
+  expect(phone.getState().failure).toBeNull();
 });

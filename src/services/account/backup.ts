@@ -9,6 +9,7 @@ import { createBackupDocument, hasRecords, parseBackupDocument } from '@/domain/
 
 import { type AccountContext, getUserId } from './accountContext';
 import type { Operation } from './operations';
+import { deleteOtherAccountTombstones } from './otherAccountTombstones';
 
 function presentCloudCopy({ accountStore }: AccountContext, backup: DownloadedBackup): void {
   const { revision, savedAt, document } = backup;
@@ -31,7 +32,10 @@ export async function checkCloudCopy(
   }));
 
   const patch = reconcileWithCloud(accountStore.getState(), { userId, cloud, local });
-  await saveState(patch);
+  if (!patch.pauseReason) {
+    await database.transaction(deleteOtherAccountTombstones);
+  }
+  await saveState({ ...patch, unconfirmedUploadId: null });
   if (cloud && patch.pauseReason) {
     presentCloudCopy(context, cloud);
   }
@@ -48,7 +52,14 @@ async function uploadRecords(
     return 'paused';
   }
 
-  const uploadId = state.unconfirmedUploadId ?? randomUUID();
+  // The token has usually expired since the last upload, and a 401 would send the body twice.
+  const accessToken = await context.getAccessToken();
+  if (accessToken) {
+    await context.renewAccessToken(accessToken);
+  }
+
+  // Never reused: a database snapshot that holds the id must not match an upload of later records.
+  const uploadId = randomUUID();
   await saveState({ unconfirmedUploadId: uploadId });
   // One read, so that an edit made during the upload has a later revision and stays pending.
   const { records, localRevision } = await context.database.read(async (executor) => ({
@@ -75,11 +86,11 @@ async function uploadRecords(
 
 /** Uploads the local records, unless that would overwrite a copy that this device has not seen. */
 export async function backUpRecords(context: AccountContext, operation: Operation): Promise<void> {
-  const { pauseReason, pendingDeletion } = context.accountStore.getState();
+  const { pauseReason, pendingDeletion, unconfirmedUploadId } = context.accountStore.getState();
   if (pendingDeletion) {
     return;
   }
-  if (pauseReason) {
+  if (pauseReason || unconfirmedUploadId) {
     await checkCloudCopy(context, operation);
   }
 
@@ -124,6 +135,7 @@ export function overwriteCloudCopy(context: AccountContext): Promise<boolean> {
 
   return backUpNow(context, async ({ saveState }) => {
     const userId = getUserId(context);
+    await context.database.transaction(deleteOtherAccountTombstones);
     await saveState({
       checkpoint: { userId, cloudRevision, localRevision: null, lastBackupAt: null },
       pauseReason: null,

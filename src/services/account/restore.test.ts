@@ -1,4 +1,9 @@
-import { createBackedUpPhone, createSecondPhone, listCarrierCodes } from '@test/accountTestApp';
+import {
+  createBackedUpPhone,
+  createPhone,
+  createSecondPhone,
+  listCarrierCodes,
+} from '@test/accountTestApp';
 import { buildCarrier } from '@test/factories/carrier';
 import { buildFavorite } from '@test/factories/content';
 import { buildInvoice, buildInvoices } from '@test/factories/invoice';
@@ -55,6 +60,20 @@ test('merge keeps a record that was saved after the download', async () => {
   await phone.services.mergeCloudCopy();
 
   expect(listCarrierCodes(await phone.readRecords())).toEqual(['/CLOUD01', '/LATE001']);
+});
+
+test("a deletion in one account removes nothing from another account's backup", async () => {
+  const carrier = buildCarrier({ code: '/CLOUD01' });
+  const phone = await createPhone((await createBackedUpPhone(cloud)).api);
+  await phone.writeRecords({ carriers: [carrier, ...local.carriers] });
+  await phone.signIn('roommate@example.com');
+  await phone.services.deleteCarrier(carrier.id);
+  await phone.services.signOut();
+  await phone.signIn();
+
+  await phone.services.mergeCloudCopy();
+
+  expect(listCarrierCodes(await phone.readRecords())).toEqual(['/CLOUD01', '/LOCAL01']);
 });
 
 test.each(['mergeCloudCopy', 'replaceWithCloudCopy'] as const)(

@@ -12,6 +12,7 @@ import type { CloudCopy } from '@/stores/accountStore';
 
 import { type AccountContext, getUserId } from './accountContext';
 import { backUpNow } from './backup';
+import { deleteOtherAccountTombstones } from './otherAccountTombstones';
 
 type BuildRecords = (cloud: RecordSet, executor: Executor) => Promise<RecordSet>;
 
@@ -96,6 +97,7 @@ export function mergeCloudCopy(
   discardedCarriers: Carrier[],
 ): Promise<boolean> {
   return restoreRecords(context, async (cloud, executor) => {
+    await deleteOtherAccountTombstones(executor);
     const local = await readRecordSet(executor);
     const tombstones = [...local.tombstones, ...discardedCarriers.map(createCarrierTombstone)];
     const merged = mergeRecordSets({ ...local, tombstones }, cloud);
@@ -104,4 +106,11 @@ export function mergeCloudCopy(
     }
     return merged;
   });
+}
+
+export function cancelRestore({ accountStore, enqueueTask }: AccountContext): void {
+  const patch = { cloudCopy: null, carrierCandidates: null };
+  accountStore.setState(patch);
+  // A running download sets `cloudCopy` later, which would suspend automatic backups.
+  void enqueueTask(async () => accountStore.setState(patch));
 }
