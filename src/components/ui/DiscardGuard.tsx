@@ -1,4 +1,10 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +18,16 @@ interface DiscardGuardProps {
 export function DiscardGuard({ hasUnsavedInput }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedInput, ({ data }) => {
+    setBlockedAction(data.action);
+    // The sheet is visible only while its screen is focused.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
+    }
+  });
 
   function leaveScreen(): void {
     setBlockedAction(null);

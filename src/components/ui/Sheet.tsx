@@ -1,66 +1,29 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/theme';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-import { Text } from './Text';
-
-interface SheetProps {
+interface SheetProps extends SheetPanelProps {
   isVisible: boolean;
-  title: string;
-  /** Called for the backdrop and for Android's back button. */
-  onClose(): void;
-  /** Pinned below the scrolling content. */
-  footer?: ReactNode;
-  children: ReactNode;
 }
 
-export function Sheet({ isVisible, title, onClose, footer, children }: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+/** `onClose` is called for the backdrop and for Android's back button. */
+export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
+  // A Modal is above all screens, so it would cover one that a notification or a link opens.
+  const isFocused = useIsFocused();
 
   return (
     <Modal
-      visible={isVisible}
-      aria-label={title}
+      visible={isVisible && isFocused}
+      aria-label={panelProps.title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={panelProps.onClose}
     >
-      <View style={[styles.overlay, { paddingTop: insets.top }]}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={() => onClose()}
-          style={styles.backdrop}
-        />
-        <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
-          <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-            <Text role="heading" variant="subtitle" font="bold">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
-      </View>
+      <SheetPanel {...panelProps} />
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: { flex: 1, backgroundColor: colors.scrim },
-  backdrop: { flexGrow: 1, minHeight: sizes.touchTarget, outlineStyle: 'solid', outlineWidth: 0 },
-  panel: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
-  footer: { gap: spacing.gap, padding: spacing.gutter, paddingTop: spacing.gap },
-  content: { gap: spacing.gap, padding: spacing.gutter },
-});

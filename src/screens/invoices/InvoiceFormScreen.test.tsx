@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { listInvoices } from '@/db/invoiceRepository';
 import { buildCarrier } from '@test/factories/carrier';
@@ -97,6 +98,17 @@ describe('with a period selected', () => {
     expect(screen.getByDisplayValue('XY12345678')).toBeOnTheScreen();
   });
 
+  test('returns to a covered form to ask before discarding its typed number', async () => {
+    await saveNumber('AB00000005');
+    await fillField('Invoice number', 'XY1234');
+    await pressButton(/Sixth prize, 200 TWD/);
+
+    await pressButton(/Go to a convenience store/);
+
+    expect(await screen.findByText('Leave without saving?')).toBeVisible();
+    expect(screen.queryByText('Your prize')).toBeNull();
+  });
+
   test('the unfocused home screen does not query after a save', async () => {
     app.adapters.sqlite.executedStatements.length = 0;
 
@@ -113,4 +125,13 @@ test('asks before discarding a typed number', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('an open sheet does not cover the screen of a quick action', async () => {
+  await fillField('Invoice number', 'XY1234');
+  await pressButton('Back');
+
+  await act(async () => app.adapters.quickActions.openPath('scan'));
+
+  expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
 });
