@@ -7,7 +7,7 @@ import { Icon, Text } from '@/components/ui';
 import type { ClaimState } from '@/domain/claim';
 import type { PeriodSchedule } from '@/domain/period';
 import { useFormatters } from '@/hooks/useFormatters';
-import { colors, gradients, iconSizes, radii, spacing } from '@/theme';
+import { colors, fontSizes, gradients, iconSizes, radii, spacing } from '@/theme';
 
 import { ClaimDeadline } from './ClaimDeadline';
 
@@ -21,8 +21,9 @@ const APPEARANCES = {
   closed: { fill: PLAIN_FILL, color: 'textMuted', icon: 'hourglass-outline' },
 } as const;
 
-/** The average width of a character in the display variant, and the width of the rest of a row. */
-const DISPLAY_CHARACTER_WIDTH = 21;
+/** The average width of a character of an amount, in em. */
+const CHARACTER_WIDTH_EM = 0.58;
+/** The part of the window width that is not available to the texts. */
 const RESERVED_WIDTH = 2 * (spacing.gutter + spacing.card) + iconSizes.illustration + spacing.tiny;
 
 interface PrizeCardProps {
@@ -43,11 +44,10 @@ export function PrizeCard({
 }: PrizeCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { fill, color, icon } = APPEARANCES[claimState];
   const headline = claimState === 'closed' ? t('result.expired') : formatMoney(amountTwd);
-  const isHeadlineLong =
-    headline.length * DISPLAY_CHARACTER_WIDTH * fontScale > width - RESERVED_WIDTH;
+  const fittingFontSize = (width - RESERVED_WIDTH) / (headline.length * CHARACTER_WIDTH_EM);
 
   return (
     <LinearGradient accessible colors={fill} start={[0, 0]} end={[1, 1]} style={styles.card}>
@@ -55,7 +55,13 @@ export function PrizeCard({
         <Text font="bold" color={color}>
           {title}
         </Text>
-        <Text variant={isHeadlineLong ? 'title' : 'display'} font="bold" color={color}>
+        <Text
+          variant="display"
+          font="bold"
+          color={color}
+          allowFontScaling={false}
+          style={{ fontSize: Math.min(fontSizes.display, fittingFontSize) }}
+        >
           {headline}
         </Text>
         {unclaimedTwd > 0 && unclaimedTwd < amountTwd && (
