@@ -1,3 +1,4 @@
+import { MAX_CARRIER_COUNT } from '../../src/domain/carrier';
 import { LANGUAGE_NAMES } from '../../src/i18n/languageNames';
 import { test } from '../support/fixtures';
 
@@ -43,4 +44,11 @@ test('carriers', async ({ app, t, captureScreen }) => {
 
   await app.getButton(t('carriers.form.delete')).click();
   await captureScreen('carrier-form-delete');
+
+  await app.restartApp();
+  for (let index = 2; index < MAX_CARRIER_COUNT; index += 1) {
+    await app.addCarrier(`Carrier ${index}`, `/ABC000${index}`);
+  }
+  await app.getButton(t('carriers.add')).click();
+  await captureScreen('carrier-limit');
 });

@@ -1,5 +1,11 @@
 import { expect, test } from '../support/fixtures';
-import { scanSample, setPermission, submitFullNumber, typeDigits } from '../support/scan';
+import {
+  failInvoiceInserts,
+  scanSample,
+  setPermission,
+  submitFullNumber,
+  typeDigits,
+} from '../support/scan';
 
 const SAMPLE_LABELS_BY_SCREEN = {
   'scan-right-qr': 'Right QR',
@@ -20,6 +26,9 @@ test('scanner', async ({ app, page, t, captureScreen }) => {
     await scanSample(app, sampleLabel);
     await captureScreen(name);
   }
+  await scanSample(app, 'Wins 10 million');
+  await captureScreen('scan-win-special');
+  await app.getButton(t('scan.nextReceipt')).click();
   await scanSample(app, 'Wins 4,000');
   await expect(app.getText(t('scan.winTitle'))).toBeVisible();
   await captureScreen('scan-win');
@@ -28,6 +37,10 @@ test('scanner', async ({ app, page, t, captureScreen }) => {
   await captureScreen('scan-win-dismissed');
   await app.getButton(t('common.undo')).click();
   await captureScreen('scan-undone');
+  await failInvoiceInserts(app);
+  await scanSample(app, 'Wins 200');
+  await expect(app.getText(t('scan.saveFailed', { count: 1 }))).toBeVisible();
+  await captureScreen('scan-save-failed');
   await scanSample(app, 'Camera error');
   await captureScreen('scan-camera-error');
   await app.goBack();

@@ -14,6 +14,19 @@ export async function setPermission(
   await app.page.evaluate(({ key, value }) => localStorage.setItem(key, value), entry);
 }
 
+/** Until the next restart, the SQLite worker receives a missing table in each invoice insert. */
+export async function failInvoiceInserts(app: AppDriver) {
+  await app.page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source?.startsWith('insert into "invoices"')) {
+        message.data.source = 'insert into missing_table default values';
+      }
+      postMessage.call(this, message);
+    };
+  });
+}
+
 export async function typeDigits(app: AppDriver, digits: string) {
   for (const digit of digits) {
     await app.getButton(digit).click();
