@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -11,7 +12,7 @@ import { colors, fontSizes, sizes } from '@/theme';
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
   ref?: Ref<NativeTextInput>;
-  /** Monospace, with an uppercase Latin keyboard and no autocorrection. */
+  /** Monospace, with a Latin keyboard and no autocorrection. */
   isCode?: boolean;
 }
 
@@ -21,6 +22,8 @@ const CODE_KEYBOARD_PROPS: NativeTextInputProps = {
   autoCorrect: false,
   keyboardType: 'ascii-capable',
   spellCheck: false,
+  // Android has no `ascii-capable`, and with `characters` it makes `visible-password` a URI field.
+  ...(Platform.OS === 'android' && { keyboardType: 'visible-password', autoCapitalize: 'none' }),
 };
 
 export function TextInput({ isCode = false, ...inputProps }: TextInputProps): ReactElement {
