@@ -1,5 +1,4 @@
 import type { Adapters } from '@/adapters/Adapters';
-import { startNetworkSync } from '@/stores/networkStore';
 
 import { createAccountServices, type AccountServices, startAccountSync } from './accountServices';
 import {
@@ -9,6 +8,7 @@ import {
 } from './cloudPrizeServices';
 import { createContentServices, type ContentServices, startContentSync } from './contentServices';
 import { type CoreServices, createCoreServices } from './coreServices';
+import { startNetworkSync } from './networkSync';
 import { createRecordServices, type RecordServices, startRecordSync } from './recordServices';
 import {
   createReminderServices,
@@ -49,7 +49,7 @@ export function loadServices(adapters: Adapters): Promise<Services> {
 /** Starts the subscriptions and requests of an open app. Returns the function that stops them. */
 export function startSync(services: Services): () => void {
   const stopFunctions = [
-    startNetworkSync(services.networkStore, services.adapters.network),
+    startNetworkSync(services),
     startRecordSync(services),
     startCloudPrizeSync(services),
     startContentSync(services),
