@@ -6,7 +6,8 @@ import type { Sqlite, SqlValue } from './Sqlite';
 
 export const deviceSqlite: Sqlite = {
   async openConnection() {
-    const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+    // On Android, a connection shared with a failed start-up closes when that one is collected.
+    const database = await openDatabaseAsync(DATABASE_FILE_NAME, { useNewConnection: true });
     return {
       async execute(sql, parameters) {
         const statement = await database.prepareAsync(sql);
