@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
 import { colors, radii, spacing, tones } from '@/theme';
 
 import type { TabParamList } from './types';
@@ -22,6 +23,8 @@ const MAX_LABEL_FONT_SCALE = 1.3;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const { backupStatus, signOutReason } = useAccount();
+  const isBackupStopped = backupStatus === 'paused' || signOutReason === 'sessionExpired';
 
   function selectTab(route: { key: string; name: string }): void {
     // useScrollToTop listens for this event.
@@ -34,12 +37,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       {state.routes.map((route, index) => {
         const { labelKey, icon } = TABS[route.name as keyof TabParamList];
         const isSelected = index === state.index;
+        const hasBadge = route.name === 'More' && isBackupStopped;
         return (
           <Touchable
             key={route.key}
             role="tab"
             aria-label={t(labelKey)}
             aria-selected={isSelected}
+            accessibilityHint={hasBadge ? t('account.status.paused') : undefined}
             onPress={() => selectTab(route)}
             style={styles.tab}
           >
@@ -48,6 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 name={isSelected ? icon : `${icon}-outline`}
                 color={isSelected ? 'accent' : 'textMuted'}
               />
+              {hasBadge && <View style={styles.badge} />}
             </View>
             <Text
               variant="label"
@@ -74,6 +80,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tiny,
     borderRadius: radii.full,
     overflow: 'hidden',
+  },
+  badge: {
+    position: 'absolute',
+    top: spacing.tiny,
+    right: spacing.gap,
+    width: spacing.small,
+    height: spacing.small,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
   },
   selectedIndicator: { backgroundColor: tones.accent.background },
 });

@@ -4,6 +4,7 @@ import { addEventListener, getInitialURL } from 'expo-linking';
 import type { LinkPathSource } from '@/adapters/LinkPathSource';
 import { LINK_PREFIX } from '@/constants';
 import { periodIdSchema } from '@/domain/period';
+import { PLACE_CATEGORIES } from '@/domain/place';
 
 import type { RootStackParamList } from './types';
 
@@ -11,7 +12,18 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
   // Keeps the tabs beneath a linked screen, so that Back has a destination after a cold start.
   initialRouteName: 'Tabs',
   screens: {
-    Tabs: { screens: { Invoices: '', Deals: 'deals', News: 'news', Map: 'map', More: 'more' } },
+    Tabs: {
+      screens: {
+        Invoices: '',
+        Deals: 'deals',
+        News: 'news',
+        Map: {
+          path: 'map',
+          parse: { category: (text) => PLACE_CATEGORIES.find((category) => category === text) },
+        },
+        More: 'more',
+      },
+    },
     CarrierBarcode: 'barcode',
     Scan: 'scan',
     Results: {
