@@ -9,11 +9,9 @@ import { FakeFilePicker } from './fakes/FakeFilePicker';
 import { FakeLiveUpdates } from './fakes/FakeLiveUpdates';
 import { FakeMapView } from './fakes/FakeMapView';
 import { FakeNetwork } from './fakes/FakeNetwork';
-
 import { FakeNotifier } from './fakes/FakeNotifier';
 import { FakeQuickActions } from './fakes/FakeQuickActions';
 import { FakeScanner } from './fakes/FakeScanner';
-
 import { FakeServer } from './fakes/FakeServer';
 import { FakeSessionStorage } from './fakes/FakeSessionStorage';
 import { MemorySqlite } from './fakes/MemorySqlite';

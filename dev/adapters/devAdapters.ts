@@ -1,9 +1,6 @@
 import { getAdapter } from 'axios';
 
 import type { Adapters } from '@/adapters/Adapters';
-
-import { devFilePicker } from './devFilePicker';
-import { devSessionStorage } from './devSessionStorage';
 import { deviceAuthBrowser } from '@/adapters/authBrowser/deviceAuthBrowser';
 import { deviceHaptics } from '@/adapters/haptics/deviceHaptics';
 import { deviceLiveUpdates } from '@/adapters/liveUpdates/deviceLiveUpdates';
@@ -12,9 +9,11 @@ import { createDeviceQuickActions } from '@/adapters/quickActions/deviceQuickAct
 import { deviceSqlite } from '@/adapters/sqlite/deviceSqlite';
 
 import { devBackgroundTask } from './devBackgroundTask';
+import { devFilePicker } from './devFilePicker';
 import { devLocation } from './devLocation';
 import { devNotifier } from './devNotifier';
 import { devScanner } from './devScanner';
+import { devSessionStorage } from './devSessionStorage';
 import { FakeAdBanner } from './FakeAdBanner';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeDisplay } from './FakeDisplay';

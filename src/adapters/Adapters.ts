@@ -9,12 +9,12 @@ import type { FilePicker } from './filePicker/FilePicker';
 import type { Haptics } from './haptics/Haptics';
 import type { LiveUpdates } from './liveUpdates/LiveUpdates';
 import type { Location } from './location/Location';
+import type { MapView } from './mapView/MapView';
 import type { Network } from './network/Network';
 import type { Notifier } from './notifier/Notifier';
 import type { QuickActions } from './quickActions/QuickActions';
 import type { Scanner } from './scanner/Scanner';
 import type { SessionStorage } from './sessionStorage/SessionStorage';
-import type { MapView } from './mapView/MapView';
 import type { Sqlite } from './sqlite/Sqlite';
 
 /** The device capabilities that an entry point hands to the app. */

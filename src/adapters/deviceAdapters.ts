@@ -10,12 +10,12 @@ import { deviceFilePicker } from './filePicker/deviceFilePicker';
 import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceLiveUpdates } from './liveUpdates/deviceLiveUpdates';
 import { deviceLocation } from './location/deviceLocation';
+import { DeviceMapView } from './mapView/DeviceMapView';
 import { deviceNetwork } from './network/deviceNetwork';
 import { deviceNotifier } from './notifier/deviceNotifier';
 import { createDeviceQuickActions } from './quickActions/deviceQuickActions';
 import { deviceScanner } from './scanner/deviceScanner';
 import { deviceSessionStorage } from './sessionStorage/deviceSessionStorage';
-import { DeviceMapView } from './mapView/DeviceMapView';
 import { deviceSqlite } from './sqlite/deviceSqlite';
 
 export const deviceAdapters: Adapters = {
