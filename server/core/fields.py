@@ -7,7 +7,7 @@ from django.core.exceptions import ValidationError
 from django.db import models
 
 from core.forms import TranslationsFormField
-from core.languages import Language
+from core.languages import LANGUAGE_CODES, Language
 
 
 class TranslatedField(models.JSONField):
@@ -38,7 +38,7 @@ class TranslatedField(models.JSONField):
 
     def validate(self, value: Any, model_instance: models.Model | None) -> None:
         super().validate(value, model_instance)
-        if unknown_codes := sorted(set(value) - set(Language.values)):
+        if unknown_codes := sorted(set(value) - set(LANGUAGE_CODES)):
             raise ValidationError(f"Unknown language codes: {', '.join(unknown_codes)}.")
         errors = [
             f"{Language(code).label} has {len(text):,} characters; "

@@ -1,6 +1,8 @@
 """What the `import_*` commands and the admin uploads share."""
 
-from collections.abc import Callable
+import gc
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from typing import IO, Any
 
@@ -9,6 +11,7 @@ from django.core.exceptions import ValidationError
 from core.models import ImportRun
 
 BYTES_PER_MEGABYTE = 1024 * 1024
+IMPORT_GC_THRESHOLD = 50_000
 
 
 class ImportFileError(Exception):
@@ -68,6 +71,18 @@ class FileImporter:
         if len(data) > max_byte_count:
             raise ImportFileError(f"The file exceeds the limit of {self.max_file_megabytes} MB.")
         try:
-            return self.import_data(data=data, **options)
+            with _raise_gc_threshold():
+                return self.import_data(data=data, **options)
         except ValidationError as error:
             raise ImportFileError("\n".join(error.messages)) from error
+
+
+@contextmanager
+def _raise_gc_threshold() -> Iterator[None]:
+    """An import keeps every row in memory, and each full collection would traverse them all."""
+    previous_thresholds = gc.get_threshold()
+    gc.set_threshold(IMPORT_GC_THRESHOLD)
+    try:
+        yield
+    finally:
+        gc.set_threshold(*previous_thresholds)

@@ -21,6 +21,10 @@ class Language(models.TextChoices):
     MALAY = "ms", "Malay"
 
 
+# `Language.values` builds a new list on every access, which is too slow for per-row code.
+LANGUAGE_CODES: tuple[str, ...] = tuple(Language.values)
+
+
 def select_translation(
     translations: Translations, language: str, original_language: str
 ) -> Translations:

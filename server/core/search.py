@@ -8,7 +8,7 @@ from django.db import models
 from django.db.models.fields.json import KeyTextTransform
 from django.db.models.functions import Coalesce, Concat
 
-from core.languages import Language, Translations
+from core.languages import LANGUAGE_CODES, Language, Translations
 from core.translation_coverage import QuerySetT
 
 # Thai, Khmer and Devanagari marks lie outside this block and are kept: they distinguish words.
@@ -27,7 +27,7 @@ class SearchIndexField(models.JSONField):
     """
 
     def pre_save(self, model_instance: Any, add: bool) -> Translations:
-        texts = {code: model_instance.get_searchable_text(code) for code in Language.values}
+        texts = {code: model_instance.get_searchable_text(code) for code in LANGUAGE_CODES}
         search_index = {
             code: normalize_search_text(text)
             for code, text in texts.items()
@@ -50,7 +50,7 @@ class ContainsAll(models.Lookup):
 
 def filter_by_search(queryset: QuerySetT, query: str, language: str | None = None) -> QuerySetT:
     """Return the rows that contain every word of `query` in `language`, or in any language."""
-    texts = {code: KeyTextTransform(code, "search_index") for code in Language.values}
+    texts = {code: KeyTextTransform(code, "search_index") for code in LANGUAGE_CODES}
     text: models.Func
     if language in texts:
         text = Coalesce(texts[language], texts[Language.ENGLISH])

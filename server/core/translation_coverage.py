@@ -6,7 +6,7 @@ from typing import Any, TypeVar
 from django.db.models import Model, Q, QuerySet
 
 from core.fields import TranslatedField
-from core.languages import Language
+from core.languages import LANGUAGE_CODES, Language
 
 QuerySetT = TypeVar("QuerySetT", bound=QuerySet[Any])
 
@@ -21,11 +21,11 @@ def get_missing_languages(instance: Model) -> list[Language]:
 
 
 def filter_complete_translations(queryset: QuerySetT) -> QuerySetT:
-    return queryset.filter(_build_coverage_condition(queryset.model, Language.values))
+    return queryset.filter(_build_coverage_condition(queryset.model, LANGUAGE_CODES))
 
 
 def filter_incomplete_translations(
-    queryset: QuerySetT, languages: Sequence[str] = tuple(Language.values)
+    queryset: QuerySetT, languages: Sequence[str] = LANGUAGE_CODES
 ) -> QuerySetT:
     """Return the rows that lack any of `languages`."""
     return queryset.exclude(_build_coverage_condition(queryset.model, languages))

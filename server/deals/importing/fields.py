@@ -1,6 +1,7 @@
 """django-import-export fields that convert a deal's cells. Each raises `ValueError`."""
 
 from collections.abc import Callable
+from functools import lru_cache
 from typing import Any
 
 from django.db.models import TextChoices
@@ -50,6 +51,7 @@ def join_lines(text: str) -> str:
     return " ".join(text.split())
 
 
+@lru_cache
 def parse_choice(choices: type[TextChoices], text: str) -> str:
     for value, label in choices.choices:
         spellings = (value, label, *CHOICE_SYNONYMS[value])

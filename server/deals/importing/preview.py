@@ -110,11 +110,11 @@ def _get_outcome(
     deal = row_result.instance
     if row_result.is_new():
         return Outcome.NEW, ""
-    if row_result.is_skip():
+    columns = ", ".join(resource.list_changed_columns(deal))
+    if not columns:
         if publish and not deal.is_published:
             return Outcome.UPDATED, "Publishes the draft."
         return Outcome.UNCHANGED, ""
-    columns = ", ".join(resource.list_changed_columns(row_result.original, deal))
     if deal.is_published and not publish:
         return Outcome.SKIPPED, f"The deal is published. Import with publish to change {columns}."
     return Outcome.UPDATED, f"Changes {columns}."

@@ -13,7 +13,7 @@ from import_export.instance_loaders import BaseInstanceLoader
 from import_export.resources import Resource
 
 from core.dates import parse_date
-from core.languages import Language, Translations
+from core.languages import LANGUAGE_CODES, Language, Translations
 from deals.importing.columns import REQUIRED_COLUMNS, TRANSLATED_FIELD_NAMES
 from deals.importing.fields import ParsedField, Row, TranslationField, join_lines, parse_choice
 from deals.models import Deal, DealCategory, DealKind
@@ -40,19 +40,20 @@ class DealResource(Resource):
 
     class Meta:
         instance_loader_class = BaseInstanceLoader
-        skip_html_diff = True
-        skip_unchanged = True
+        # The library's diff deep-copies every instance; `list_changed_columns` replaces it.
+        skip_diff = True
         store_instance = True
         use_transactions = False
 
     def __init__(self) -> None:
         super().__init__()
         for field_name in TRANSLATED_FIELD_NAMES:
-            for language in Language.values:
+            for language in LANGUAGE_CODES:
                 field = TranslationField(field_name, language)
                 self.fields[field.column_name] = field
         self.stored_deals: dict[DealKey, Deal] = {}
         self.row_numbers: dict[DealKey | UUID, int] = {}
+        self.stored_values: dict[UUID, Row] = {}
 
     def get_import_fields(self) -> list[Field]:
         return list(self.fields.values())
@@ -71,12 +72,12 @@ class DealResource(Resource):
             first_day = parse_date(row["valid_from"])
         except ValueError:
             return None
-        titles = {language: row[f"title_{language}"] for language in Language.values}
+        titles = {language: row[f"title_{language}"] for language in LANGUAGE_CODES}
         keys = build_deal_keys(row["merchant"], first_day, titles)
         return next((self.stored_deals[key] for key in keys if key in self.stored_deals), None)
 
     def init_instance(self, row: Row) -> Deal:
-        languages = (Language.TRADITIONAL_CHINESE.value, *Language.values)
+        languages = (Language.TRADITIONAL_CHINESE.value, *LANGUAGE_CODES)
         titled_languages = (language for language in languages if row[f"title_{language}"])
         return Deal(original_language=next(titled_languages, Language.ENGLISH))
 
@@ -95,6 +96,8 @@ class DealResource(Resource):
     def import_instance(self, instance: Deal, row: Row, **kwargs: Any) -> None:
         if row["has_extra_cells"]:
             raise ValidationError("More cells than the header. Quote text that holds a separator.")
+        if not instance._state.adding:
+            self.stored_values[instance.id] = self.get_column_values(instance)
         errors: dict[str, Any] = {}
         try:
             super().import_instance(instance, row)
@@ -117,16 +120,20 @@ class DealResource(Resource):
     def do_instance_save(self, instance: Deal, is_create: bool) -> None:
         """Write nothing: `import_deals` saves in bulk once every row is valid."""
 
-    def list_changed_columns(self, original: Deal, deal: Deal) -> list[str]:
+    def get_column_values(self, deal: Deal) -> Row:
+        return {column_name: field.get_value(deal) for column_name, field in self.fields.items()}
+
+    def list_changed_columns(self, stored_deal: Deal) -> list[str]:
         return [
             column_name
-            for column_name, field in self.fields.items()
-            if field.get_value(original) != field.get_value(deal)
+            for column_name, value in self.get_column_values(stored_deal).items()
+            if value != self.stored_values[stored_deal.id][column_name]
         ]
 
 
 def build_deal_keys(merchant: str, first_day: date, titles: Translations) -> list[DealKey]:
+    merchant_key = join_lines(merchant).casefold()
     return [
-        (join_lines(merchant).casefold(), first_day, language, join_lines(title).casefold())
+        (merchant_key, first_day, language, join_lines(title).casefold())
         for language, title in titles.items()
     ]

@@ -1,11 +1,10 @@
 from django.db import connection, transaction
 
+from core.bulk_save import save_in_bulk
 from core.changes import notify_content_changed
 from core.imports import FileImporter, ImportReport
 from deals.importing.preview import MAX_FILE_MEGABYTES, preview_deal_import
 from deals.models import Deal
-
-BATCH_SIZE = 500
 
 
 @transaction.atomic
@@ -16,15 +15,7 @@ def import_deals(*, data: bytes, publish: bool = False) -> ImportReport:
         cursor.execute(f"LOCK TABLE {Deal._meta.db_table} IN SHARE ROW EXCLUSIVE MODE")
     preview = preview_deal_import(data=data, publish=publish)
     deals = preview.list_changed_deals()
-    Deal.objects.bulk_create(
-        deals,
-        batch_size=BATCH_SIZE,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=[
-            field.name for field in Deal._meta.fields if field.name not in ("id", "created_at")
-        ],
-    )
+    save_in_bulk(Deal, deals)
     if publish and deals:
         Deal.objects.filter(id__in=[deal.id for deal in deals]).publish()
         notify_content_changed(Deal.content_topic)

@@ -30,6 +30,8 @@ def lock_stored_places(records: list[PlaceRecord]) -> dict[uuid.UUID | None, Pla
 def match_moved_places(records: list[PlaceRecord], category: str) -> list[PlaceRecord]:
     """Set `previous_key` on each new record that lies beside an unmatched place of its name."""
     unmatched_places = index_unmatched_places(records, category)
+    if not unmatched_places:
+        return records
     nearby_records = [record for record in records if list_neighbors(unmatched_places, record)]
     stored_keys = lock_stored_places(nearby_records).keys()
     moved_places: set[Place] = set()

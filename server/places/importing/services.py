@@ -7,6 +7,7 @@ from dataclasses import dataclass
 
 from django.db import connection, transaction
 
+from core.bulk_save import save_in_bulk
 from core.imports import FileImporter, ImportFileError, ImportReport
 from core.tables import TableRow
 from places.importing.coordinates import RowError
@@ -17,7 +18,6 @@ from places.models import MAX_TEXT_LENGTH, HalalCertification, Place, PlaceCateg
 
 BATCH_SIZE = 2000
 OSM_CREDIT = "OpenStreetMap contributors (ODbL)"
-UPDATE_FIELDS = [field.name for field in Place._meta.fields if not field.primary_key]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -116,12 +116,7 @@ def save_records(records: list[PlaceRecord], category: str, source: str) -> Coun
             place.osm_key = record.osm_key
         changed_places[place.id] = place
         counts["updated" if stored_place else "created"] += 1
-    Place.objects.bulk_create(
-        changed_places.values(),
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=UPDATE_FIELDS,
-    )
+    save_in_bulk(Place, changed_places.values())
     return counts
 
 
