@@ -1,6 +1,7 @@
 """Reads each supported file format into numbered rows of text."""
 
 import json
+import re
 from collections.abc import Iterator
 from typing import Any
 
@@ -13,12 +14,14 @@ MAX_FILE_MEGABYTES = 50
 MAX_ROW_COUNT = 500_000
 # Byte-order marks, white space and the zero bytes of UTF-16.
 NON_CONTENT_BYTES = b"\xef\xbb\xbf\xff\xfe \t\r\n\0"
+# Includes JSON after a comment or a code fence, which would otherwise be read as a table.
+JSON_START_PATTERN = re.compile(rb'\[?\{|(//|/\*|#|.*```).*\{"')
 
 
 def read_place_rows(*, content: bytes, name_column: str) -> Iterator[TableRow]:
     """Return the rows of a table, or one row per JSON feature or element, numbered from 1."""
     aliases = {**COLUMN_ALIASES, "name": [name_column]} if name_column else COLUMN_ALIASES
-    if content[:1024].translate(None, NON_CONTENT_BYTES).startswith((b"{", b"[{")):
+    if JSON_START_PATTERN.match(content[:1024].translate(None, NON_CONTENT_BYTES)):
         return (
             TableRow(number, read_json_item(to_object(item), aliases), has_extra_cells=False)
             for number, item in enumerate(load_json_items(content), start=1)
@@ -38,7 +41,10 @@ def load_json_items(content: bytes) -> list[Any]:
     try:
         document = to_object(json.loads(decode_text(content), parse_float=str, parse_int=str))
     except json.JSONDecodeError as error:
-        raise ImportFileError(f"The file is not valid JSON: {error}.") from error
+        raise ImportFileError(
+            f"The file is not valid JSON: {error}. "
+            "Check that it is complete and has no comment or code fence."
+        ) from error
     except RecursionError as error:
         raise ImportFileError("The JSON is nested too deeply.") from error
     if document.get("type") == "Feature":

@@ -126,6 +126,9 @@ def test_characters_that_postgresql_rejects_become_spaces():
     ("text", "expected_message"),
     [
         ('{"features": [', "not valid JSON"),
+        ('// Mosques\n{"features": []}', "comment or code fence"),
+        ('/* Mosques */ {"features": []}', "comment or code fence"),
+        ('```json\n{\n  "features": []\n}\n```', "comment or code fence"),
         ('[{"name": "A"}]', 'no array "features"'),
         ('{"features": []}', "no valid row"),
         pytest.param('{"a":' * 100_000, "nested too deeply", id="deep nesting"),
