@@ -1,5 +1,7 @@
 from celery import shared_task
 
+from deals.models import Deal
+from news.models import NewsItem
 from operations import alerts, polling
 from operations.models import Feed
 
@@ -22,3 +24,9 @@ def poll_feed(feed_id: int) -> None:
 @shared_task
 def send_due_alerts() -> None:
     alerts.send_due_alerts()
+
+
+@shared_task
+def announce_due_publications() -> None:
+    Deal.objects.announce_due_publications()
+    NewsItem.objects.announce_due_publications()

@@ -1,4 +1,4 @@
-"""The dashboard, feeds and operator mails."""
+"""The dashboard, feeds, operator mails and scheduled publications."""
 
 from typing import Any
 
@@ -10,6 +10,11 @@ OPERATIONS_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "operations.tasks.poll_due_feeds",
         "schedule": 120,
         "options": {"expires": 120},
+    },
+    "announce-due-publications": {
+        "task": "operations.tasks.announce_due_publications",
+        "schedule": 30,
+        "options": {"expires": 30},
     },
     "send-due-alerts": {
         "task": "operations.tasks.send_due_alerts",

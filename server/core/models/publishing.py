@@ -35,6 +35,10 @@ class PublishableQuerySet(models.QuerySet[ModelT]):
         """Turn published rows into drafts and return their count."""
         return self.filter(is_published=True)._update_and_notify(is_published=False)
 
+    def announce_due_publications(self) -> None:
+        """Notify of the rows that became visible after their last write, once per row."""
+        self.filter_visible().filter(published_at__gt=models.F("updated_at"))._update_and_notify()
+
     def _update_and_notify(self, **values: Any) -> int:
         row_count = self.update(updated_at=timezone.now(), **values)
         if row_count:
