@@ -65,7 +65,7 @@ def test_later_seed_keeps_deletions():
 
 @pytest.mark.parametrize("path", ["/deals", "/news"])
 @pytest.mark.parametrize("encoding", ["identity", "gzip"])
-def test_page_with_language_is_at_most_a_quarter_of_the_bytes(client, path, encoding):
+def test_sample_page_with_language_is_at_most_a_quarter_of_the_bytes(client, path, encoding):
     def get_byte_count(**query):
         return len(client.get(path, query, headers={"Accept-Encoding": encoding}).content)
 
