@@ -1,3 +1,4 @@
+from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.exceptions import NotFound
 from rest_framework.generics import ListAPIView
@@ -27,6 +28,11 @@ class PeriodListView(CachedResponseMixin, ListAPIView[WinningPeriod]):
     serializer_class = WinningPeriodSerializer
 
 
+class CloudPrizeRenderer(CamelCaseJSONRenderer):
+    # `numbers` has thousands of strings and no keys to convert.
+    json_underscoreize = {"ignore_fields": ["numbers"]}
+
+
 class CloudPrizeLookupView(APIView):
     """List the winning cloud invoice numbers under the given prefixes.
 
@@ -34,6 +40,7 @@ class CloudPrizeLookupView(APIView):
     period's `cloudPrizeVersion` is null.
     """
 
+    renderer_classes = [CloudPrizeRenderer]
     throttle_classes = [ScopedRateThrottle]
     throttle_scope = "cloud_prize_lookup"
 
