@@ -1,9 +1,10 @@
 import type { AppDriver } from './support/AppDriver';
-import { getStars, searchFeed, selectCategory, starRow } from './support/content';
+import { getStars, scrollToRow, searchFeed, selectCategory, starRow } from './support/content';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 
 const FIRST_DEAL = 'Brown sugar milk tea, large';
+const LAST_DEAL = 'Mango shaved ice';
 const DRINK_DEALS = [FIRST_DEAL, 'Passion fruit green tea', 'Iced matcha latte'];
 const FIRST_ARTICLE = 'How to read your payslip and check overtime';
 
@@ -65,6 +66,26 @@ test('a deal published in the admin appears in an open app', async ({ app, serve
   await expect(app.getText('Taro milk')).toBeInViewport();
 });
 
+test('a live update does not move the rows of a scrolled list', async ({ app, page, server }) => {
+  await openFeed(app, 'deals');
+  await getStars(app).first().hover();
+  await page.mouse.wheel(0, 400);
+  await expect(app.getText(FIRST_DEAL)).not.toBeInViewport();
+  const row = app.getText('Large pizza, takeaway');
+  await row.hover();
+  const expectedBox = await row.boundingBox();
+
+  await server.runPython(`
+from django.utils import timezone
+from deals.models import Deal
+from deals.tests.factories import DealFactory
+Deal.objects.update(merchant="Renamed")
+DealFactory(published_at=timezone.now())`);
+
+  await expect(app.getText('Renamed ·').first()).toBeVisible();
+  await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
+});
+
 for (const topic of ['deals', 'news'] as const) {
   test(`an unchanged refresh of ${topic} transfers no body`, async ({ app }) => {
     await restartWithCache(app, topic);
@@ -87,10 +108,25 @@ DealFactory.create_batch(30, published_at=timezone.now())`);
   test('scrolling loads the following pages', async ({ app, page }) => {
     await getStars(app).first().hover();
 
-    await expect(async () => {
-      await page.mouse.wheel(0, 2000);
-      await expect(app.getText('Mango shaved ice')).toBeInViewport({ timeout: 500 });
-    }).toPass({ timeout: 30_000 });
+    await scrollToRow(page, app.getText(LAST_DEAL));
+
+    await expect(app.getButton('Load more')).toBeHidden();
+  });
+
+  test('a scrolled list shows the deals that remain after a live update', async ({
+    app,
+    page,
+    server,
+  }) => {
+    await getStars(app).first().hover();
+    await scrollToRow(page, app.getText(LAST_DEAL));
+
+    await server.runPython(`
+from deals.models import Deal
+Deal.objects.exclude(title__en="${FIRST_DEAL}").delete()`);
+
+    await expect(getStars(app)).toHaveCount(1);
+    await expect(app.getText(FIRST_DEAL)).toBeInViewport();
   });
 
   test('search finds a deal that is not loaded', async ({ app }) => {

@@ -1,4 +1,4 @@
-import { expect, type Route } from '@playwright/test';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
 
@@ -14,6 +14,14 @@ export async function starRow(app: AppDriver, rowIndex: number) {
 
 export async function openFeedRow(app: AppDriver, rowIndex: number) {
   await getStars(app).nth(rowIndex).locator('../..').getByRole('button').click();
+}
+
+/** Scrolls the list under the pointer downward until `row` is in the viewport. */
+export async function scrollToRow(page: Page, row: Locator) {
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(row).toBeInViewport({ ratio: 0.9, timeout: 500 });
+  }).toPass({ timeout: 30_000 });
 }
 
 export async function selectCategory({ page }: AppDriver, name: string) {

@@ -46,6 +46,8 @@ describe('formatWeekdays', () => {
     [[6, 7], '6, 7'],
     [[1, 3, 5], '1, 3, 5'],
     [[1, 2, 3, 4, 5], '1–5'],
+    [[1, 2, 3, 4, 7], '1–4, 7'],
+    [[1, 2, 3, 5, 6, 7], '1–3, 5–7'],
   ])('formats %j as %p', (weekdays, expectedText) => {
     expect(formatWeekdays(weekdays, String)).toBe(expectedText);
   });

@@ -55,13 +55,22 @@ export function listDealSearchFields(deal: Deal): string[] {
   return [...Object.values(title), ...Object.values(terms), merchant, merchantChineseName];
 }
 
-/** Formats ascending `weekdays` as "Mon–Fri" if three or more are all consecutive, else "Mon, Wed". */
+function splitIntoConsecutiveRuns(numbers: number[]): number[][] {
+  const startIndexes = numbers.flatMap((value, index) =>
+    numbers[index - 1] === value - 1 ? [] : index,
+  );
+  return startIndexes.map((startIndex, runIndex) =>
+    numbers.slice(startIndex, startIndexes[runIndex + 1]),
+  );
+}
+
+/** Formats ascending `weekdays` as "Mon–Thu, Sun": three or more consecutive days are a range. */
 export function formatWeekdays(
   weekdays: number[],
   formatWeekday: (isoWeekday: number) => string,
 ): string {
-  const [first, last] = [Math.min(...weekdays), Math.max(...weekdays)];
-  return weekdays.length >= 3 && last - first + 1 === weekdays.length
-    ? `${formatWeekday(first)}–${formatWeekday(last)}`
-    : weekdays.map(formatWeekday).join(', ');
+  return splitIntoConsecutiveRuns(weekdays)
+    .map((run) => run.map(formatWeekday))
+    .flatMap((names) => (names.length >= 3 ? `${names[0]}–${names.at(-1)}` : names))
+    .join(', ');
 }

@@ -24,6 +24,14 @@ interface ContentFeedProps<Item extends ContentItem> {
   renderRow(row: { item: Item; index: number; today: string }): ReactElement;
 }
 
+/**
+ * FlashList holds the first visible key in position when rows are inserted. With a constant key at
+ * `index` 0, an unscrolled list shows a new first item instead of inserting it above the viewport.
+ */
+function getRowKey(item: ContentItem, index: number): string {
+  return index === 0 ? 'firstRow' : item.id;
+}
+
 /** The body of the Deals and News tabs: search, category chips, a paged list and the ad slot. */
 export function ContentFeed<Item extends ContentItem>({
   source,
@@ -72,7 +80,7 @@ export function ContentFeed<Item extends ContentItem>({
         key={JSON.stringify(filter)}
         ref={listRef}
         data={list.items}
-        keyExtractor={({ id }) => id}
+        keyExtractor={getRowKey}
         renderItem={({ item, index }) => renderRow({ item, index, today })}
         ListEmptyComponent={
           <ContentListEmpty
@@ -85,8 +93,6 @@ export function ContentFeed<Item extends ContentItem>({
         ListFooterComponent={<ContentListFooter list={list} />}
         onEndReached={list.nextPageStatus === 'available' ? list.loadNextPage : undefined}
         refreshControl={<PullToRefresh onRefresh={list.refreshItems} />}
-        // Otherwise a newly published item is inserted above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}
