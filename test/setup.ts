@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
 import { configureGlobal } from 'fast-check';
+import type { PropsWithChildren } from 'react';
 
 import { resetAppState } from './appState';
 
@@ -16,6 +17,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
   useBottomSheetScrollableCreator: () => undefined,
+}));
+
+// A swipe needs a native layout, so Playwright tests it.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
+  __esModule: true,
+  default: ({ children }: PropsWithChildren) => children,
 }));
 
 // FlashList measures native views, which have no size under Jest.

@@ -4,7 +4,7 @@ import { dealSchema } from './deal';
 import { type Favorite, FAVORITE_KINDS, type FavoriteKind } from './favorite';
 import type { Language } from './language';
 import { newsItemSchema } from './newsItem';
-import { placeSchema } from './place';
+import { getPlaceNames, placeSchema } from './place';
 import { timestampSchema } from './timestamp';
 import { selectTranslation, type Translation } from './translatedText';
 
@@ -29,16 +29,29 @@ export interface FavoriteEntry {
   snapshot: FavoriteSnapshot | null;
 }
 
+export function sortNewestFirst(entries: FavoriteEntry[]): FavoriteEntry[] {
+  return [...entries].sort(
+    (first, second) => Date.parse(second.favorite.savedAt) - Date.parse(first.favorite.savedAt),
+  );
+}
+
 /** Returns each non-empty section's kind followed by its entries, the most recently saved first. */
 export function listFavoriteRows(entries: FavoriteEntry[]): (FavoriteKind | FavoriteEntry)[] {
   return FAVORITE_KINDS.flatMap((kind) => {
-    const sectionEntries = entries
-      .filter(({ favorite }) => favorite.kind === kind)
-      .sort(
-        (first, second) => Date.parse(second.favorite.savedAt) - Date.parse(first.favorite.savedAt),
-      );
+    const sectionEntries = sortNewestFirst(
+      entries.filter(({ favorite }) => favorite.kind === kind),
+    );
     return sectionEntries.length > 0 ? [kind, ...sectionEntries] : [];
   });
+}
+
+export function getContentTitle(
+  { kind, content }: FavoriteContent,
+  language: Language,
+): Translation {
+  return kind === 'place'
+    ? { text: getPlaceNames(content, language).primaryName, language: undefined }
+    : selectTranslation(content.title, language);
 }
 
 /** Returns the content's current title, or `snapshotTitle` when the content is not available. */
@@ -46,13 +59,7 @@ export function getFavoriteTitle(
   { favorite, snapshot }: FavoriteEntry,
   language: Language,
 ): Translation {
-  switch (snapshot?.kind) {
-    case 'deal':
-    case 'news':
-      return selectTranslation(snapshot.content.title, language);
-    case 'place':
-      return { text: snapshot.content.name, language: undefined };
-    default:
-      return { text: favorite.snapshotTitle, language: undefined };
-  }
+  return snapshot && snapshot.kind !== 'removed'
+    ? getContentTitle(snapshot, language)
+    : { text: favorite.snapshotTitle, language: undefined };
 }

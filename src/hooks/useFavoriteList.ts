@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import type { FavoriteKind } from '@/domain/favorite';
-import { type FavoriteEntry, listFavoriteRows } from '@/domain/favoriteEntry';
+import { type FavoriteEntry, listFavoriteRows, sortNewestFirst } from '@/domain/favoriteEntry';
 import {
   FAVORITE_SNAPSHOTS_QUERY_KEY,
   refreshFavoriteSnapshots,
@@ -31,8 +31,9 @@ export function useFavoriteList(): FavoriteListState {
   const rows = useMemo(() => listFavoriteRows([...entries.values()]), [entries]);
   const { isError, refetch } = useQuery({
     queryKey: FAVORITE_SNAPSHOTS_QUERY_KEY,
-    queryFn: async () => {
-      await refreshFavoriteSnapshots(services, [...favoritesStore.getState().entries.values()]);
+    queryFn: async ({ signal }) => {
+      const currentEntries = [...favoritesStore.getState().entries.values()];
+      await refreshFavoriteSnapshots(services, sortNewestFirst(currentEntries), signal);
       return null;
     },
     enabled: loadStatus === 'succeeded',

@@ -5,9 +5,7 @@ import type { ContentSource } from '@/api/contentSources';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { EmptyState, Header, OfflineBanner, Screen } from '@/components/ui';
 import type { ContentItem } from '@/domain/content';
-import { selectTranslation } from '@/domain/translatedText';
 import { useContentItem } from '@/hooks/useContentItem';
-import { useLanguage } from '@/hooks/useLanguage';
 
 import { DetailSkeleton } from './DetailSkeleton';
 import { LoadFailure } from './LoadFailure';
@@ -27,16 +25,10 @@ export function ContentDetail<Item extends ContentItem>({
   onBack,
 }: ContentDetailProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { topic } = source;
   const { item, missingCause, offlineFetchedAt, refreshItem } = useContentItem(source, id);
 
-  const favoriteButton = item && (
-    <FavoriteButton
-      {...source.toFavoriteContent(item)}
-      title={selectTranslation(item.title, language).text}
-    />
-  );
+  const favoriteButton = item && <FavoriteButton {...source.toFavoriteContent(item)} />;
   const fallbackByCause = {
     loading: <DetailSkeleton hasImage={topic === 'deals'} />,
     failed: <LoadFailure title={t(`${topic}.detailLoadFailed`)} onRetry={refreshItem} />,

@@ -26,7 +26,7 @@ export const DealRow = memo(function DealRow({ deal, today, onOpen }: DealRowPro
 
   return (
     <ContentCard
-      favoriteButton={<FavoriteButton kind="deal" content={deal} title={title.text} />}
+      favoriteButton={<FavoriteButton kind="deal" content={deal} />}
       style={styles.card}
       onPress={() => onOpen(deal.id)}
     >

@@ -6,16 +6,16 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { getFavoriteKey } from '@/domain/favorite';
-import type { FavoriteContent } from '@/domain/favoriteEntry';
+import { type FavoriteContent, getContentTitle } from '@/domain/favoriteEntry';
 import { useGuardedWrite } from '@/hooks/useGuardedWrite';
-
-type FavoriteButtonProps = FavoriteContent & { title: string };
+import { useLanguage } from '@/hooks/useLanguage';
 
 /** Subscribes to its own favorite only, so a toggle re-renders no other row. */
-export function FavoriteButton({ title, ...favoriteContent }: FavoriteButtonProps): ReactElement {
+export function FavoriteButton(favoriteContent: FavoriteContent): ReactElement {
   const { t } = useTranslation();
   const { adapters, favoritesStore, removeFavorite, saveFavorite } = useServices();
   const runGuardedWrite = useGuardedWrite();
+  const title = getContentTitle(favoriteContent, useLanguage()).text;
   const reference = { kind: favoriteContent.kind, refId: favoriteContent.content.id };
   const isSaved = useStore(favoritesStore, ({ entries }) => entries.has(getFavoriteKey(reference)));
 

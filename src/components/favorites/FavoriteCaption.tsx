@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { DealCaption } from '@/components/deals/DealCaption';
 import { Text } from '@/components/ui';
 import type { FavoriteSnapshot } from '@/domain/favoriteEntry';
+import { getPlaceNames } from '@/domain/place';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLanguage } from '@/hooks/useLanguage';
 import type { ColorName } from '@/theme';
 
 interface FavoriteCaptionProps {
@@ -23,6 +25,7 @@ function renderCaption(parts: string[], color: ColorName = 'textMuted'): ReactEl
 export function FavoriteCaption({ snapshot, today }: FavoriteCaptionProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateWithYear } = useFormatters();
+  const language = useLanguage();
 
   switch (snapshot.kind) {
     case 'deal':
@@ -32,8 +35,8 @@ export function FavoriteCaption({ snapshot, today }: FavoriteCaptionProps): Reac
       return renderCaption([t(`news.categories.${category}`), formatDateWithYear(publishedAt)]);
     }
     case 'place': {
-      const { category, chineseName } = snapshot.content;
-      return renderCaption([t(`map.categories.${category}`), chineseName]);
+      const { secondaryName } = getPlaceNames(snapshot.content, language);
+      return renderCaption([t(`map.categories.${snapshot.content.category}`), secondaryName]);
     }
     case 'removed':
       return renderCaption([t('content.unavailable')], 'error');

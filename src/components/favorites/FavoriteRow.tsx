@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text, Touchable } from '@/components/ui';
-import type { Favorite } from '@/domain/favorite';
 import { type FavoriteEntry, getFavoriteTitle } from '@/domain/favoriteEntry';
 import { useFavoriteRemoval } from '@/hooks/useFavoriteRemoval';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -16,7 +15,7 @@ import { SwipeToRemove } from './SwipeToRemove';
 interface FavoriteRowProps {
   entry: FavoriteEntry;
   today: string;
-  onOpen(favorite: Favorite): void;
+  onOpen(entry: FavoriteEntry): void;
 }
 
 export const FavoriteRow = memo(function FavoriteRow({
@@ -35,10 +34,7 @@ export const FavoriteRow = memo(function FavoriteRow({
       <SwipeToRemove key={favorite.id} onRemove={() => removeEntry(entry)}>
         {(isSwiping) => (
           <View style={styles.card}>
-            <Touchable
-              style={styles.summary}
-              onPress={isSwiping ? undefined : () => onOpen(favorite)}
-            >
+            <Touchable style={styles.summary} onPress={isSwiping ? undefined : () => onOpen(entry)}>
               <FavoriteTile entry={entry} />
               <View style={styles.texts}>
                 <Text

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
-import { Banner, IconButton, Text } from '@/components/ui';
+import { Banner, Icon, IconButton, Text } from '@/components/ui';
 import { hasHalalClaim, type Place } from '@/domain/place';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { UserLocation } from '@/services/map/userLocation';
@@ -12,7 +12,6 @@ import { spacing } from '@/theme';
 
 import { PlaceActions } from './PlaceActions';
 import { PlaceSummary } from './PlaceSummary';
-import { PlaceTile } from './PlaceTile';
 
 interface PlaceCardProps {
   place: Place;
@@ -30,7 +29,7 @@ export function PlaceCard({ place, userLocation, onClose }: PlaceCardProps): Rea
     <BottomSheetScrollView contentContainerStyle={styles.card}>
       <View style={styles.header}>
         <PlaceSummary place={place} userLocation={userLocation} isHeading />
-        <FavoriteButton kind="place" content={place} title={place.name} />
+        <FavoriteButton kind="place" content={place} />
         <IconButton icon="close" label={t('common.close')} color="textMuted" onPress={onClose} />
       </View>
       {hasHalalClaim(place) && (
@@ -42,7 +41,7 @@ export function PlaceCard({ place, userLocation, onClose }: PlaceCardProps): Rea
       )}
       {(address !== '' || chineseAddress !== '') && (
         <View style={styles.addressRow}>
-          <PlaceTile category={place.category} />
+          <Icon name="location-outline" color="textMuted" />
           <View style={styles.addresses}>
             {address !== '' && address !== chineseAddress && (
               <Text variant="caption" selectable>
@@ -69,7 +68,7 @@ export function PlaceCard({ place, userLocation, onClose }: PlaceCardProps): Rea
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.gap },
+  header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.gap },
   addressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   addresses: { flex: 1, gap: spacing.tiny },
 });

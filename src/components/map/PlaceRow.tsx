@@ -25,7 +25,7 @@ export const PlaceRow = memo(function PlaceRow({
       <Touchable onPress={() => onSelect(place)} style={styles.target}>
         <PlaceSummary place={place} userLocation={userLocation} />
       </Touchable>
-      <FavoriteButton kind="place" content={place} title={place.name} />
+      <FavoriteButton kind="place" content={place} />
     </View>
   );
 });

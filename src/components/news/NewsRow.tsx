@@ -32,7 +32,7 @@ export const NewsRow = memo(function NewsRow({
 
   return (
     <ContentCard
-      favoriteButton={<FavoriteButton kind="news" content={newsItem} title={title.text} />}
+      favoriteButton={<FavoriteButton kind="news" content={newsItem} />}
       style={styles.card}
       onPress={() => onOpen(newsItem.id)}
     >

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import type { PropsWithChildren } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { FavoriteEntry } from '@/domain/favoriteEntry';
@@ -14,12 +13,6 @@ import {
 } from '@test/factories/content';
 import { buildPlace } from '@test/factories/place';
 import { pressButton, pressControl } from '@test/userActions';
-
-// The gesture itself needs a layout, so Playwright tests it.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
-  __esModule: true,
-  default: ({ children }: PropsWithChildren) => children,
-}));
 
 const deal = buildDeal({ title: { en: 'Milk tea' } });
 const dealEntry = buildFavoriteEntry('deal', deal, { snapshotTitle: 'Milk tea when saved' });
@@ -96,6 +89,17 @@ it('opens a saved place on the Map tab offline', async () => {
 
   expect(await screen.findByText(place.address)).toBeVisible();
   expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+it('stays open when a removed place is pressed', async () => {
+  const favorite = buildFavorite({ kind: 'place', snapshotTitle: 'Closed store' });
+  const snapshot = { kind: 'removed', etag: null, fetchedAt: favorite.savedAt } as const;
+  await renderOffline([{ favorite, snapshot }]);
+
+  await pressRow('Closed store');
+
+  expect(screen.getByText('This was removed from Onglai.')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Favorites' })).toBeVisible();
 });
 
 it('keeps an open deal readable offline after its star is cleared', async () => {

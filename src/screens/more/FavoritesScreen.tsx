@@ -6,7 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { FavoriteRow } from '@/components/favorites/FavoriteRow';
 import { FavoritesEmpty } from '@/components/favorites/FavoritesEmpty';
 import { Header, OfflineBanner, PullToRefresh, Screen, SectionTitle } from '@/components/ui';
-import { type Favorite, getFavoriteKey } from '@/domain/favorite';
+import { useToast } from '@/context/ToastContext';
+import { getFavoriteKey } from '@/domain/favorite';
+import type { FavoriteEntry } from '@/domain/favoriteEntry';
 import { useFavoriteList } from '@/hooks/useFavoriteList';
 import { useToday } from '@/hooks/useToday';
 import type { RootScreenProps } from '@/navigation/types';
@@ -14,21 +16,24 @@ import { spacing } from '@/theme';
 
 export function FavoritesScreen({ navigation }: RootScreenProps<'Favorites'>): ReactElement {
   const { t } = useTranslation();
+  const showToast = useToast();
   const today = useToday();
   const { rows, loadStatus, isOffline, fetchedAt, refreshSnapshots } = useFavoriteList();
 
   const openFavorite = useCallback(
-    ({ kind, refId }: Favorite) => {
+    ({ favorite: { kind, refId }, snapshot }: FavoriteEntry) => {
       switch (kind) {
         case 'deal':
           return navigation.navigate('DealDetail', { dealId: refId });
         case 'news':
           return navigation.navigate('Article', { newsId: refId });
         case 'place':
-          return navigation.popTo('Tabs', { screen: 'Map', params: { placeId: refId } });
+          return snapshot?.kind === 'removed'
+            ? showToast({ message: t('content.unavailableHint') })
+            : navigation.popTo('Tabs', { screen: 'Map', params: { placeId: refId } });
       }
     },
-    [navigation],
+    [navigation, showToast, t],
   );
 
   return (

@@ -81,6 +81,27 @@ it('stops after one batch when the server is unreachable', async () => {
   expect(app.server.requests).toHaveLength(5);
 });
 
+describe('after an abort', () => {
+  async function runAbortedRefresh() {
+    const app = await createAppWithSavedDeals(buildDeals(30));
+    const previousSnapshots = listSnapshots(app);
+    await refreshFavoriteSnapshots(app.services, listEntries(app), AbortSignal.abort());
+    return { app, previousSnapshots };
+  }
+
+  it('requests no further batch', async () => {
+    const { app } = await runAbortedRefresh();
+
+    expect(app.server.requests).toHaveLength(5);
+  });
+
+  it('stores no response, which could overwrite that of a later run', async () => {
+    const { app, previousSnapshots } = await runAbortedRefresh();
+
+    expect(listSnapshots(app)).toEqual(previousSnapshots);
+  });
+});
+
 it('transfers no body for unchanged content', async () => {
   const app = await createAppWithSavedDeals();
 

@@ -51,11 +51,13 @@ async function fetchSnapshot(
 
 /**
  * Looks up each of `entries` by id and stores the result. Rejects if any lookup failed; those
- * entries keep their snapshots. A batch without one success ends the run.
+ * entries keep their snapshots. A batch without one success ends the run. Once `signal` is aborted,
+ * nothing more is requested or stored.
  */
 export async function refreshFavoriteSnapshots(
   services: CoreServices & FavoritesAccess,
   entries: FavoriteEntry[],
+  signal?: AbortSignal,
 ): Promise<void> {
   const errors: unknown[] = [];
   for (const batch of splitIntoBatches(entries, CONCURRENT_REQUEST_COUNT)) {
@@ -68,7 +70,7 @@ export async function refreshFavoriteSnapshots(
         ),
       ),
     );
-    if (snapshots.size === 0) {
+    if (snapshots.size === 0 || signal?.aborted) {
       break;
     }
     await services.saveFavoriteSnapshots(snapshots);
