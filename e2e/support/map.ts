@@ -38,3 +38,13 @@ export async function panMap(page: Page, offsetX: number) {
   await page.mouse.move(offsetX, 220, { steps: 8 });
   await page.mouse.up();
 }
+
+/** Leaves the pointer over the list. */
+export async function dragSheetOpen(app: AppDriver) {
+  const { mouse } = app.page;
+  await app.getButton(app.t('map.listHandle')).hover();
+  await mouse.down();
+  await mouse.move(195, 60, { steps: 10 });
+  await mouse.up();
+  await mouse.move(195, 500);
+}

@@ -13,6 +13,8 @@ import { sortByDistance, TAIPEI_MAIN_STATION } from '@/domain/searchArea';
 import { type PlaceResults, searchPlaces } from '@/services/map/placeSearch';
 import type { UserLocation } from '@/services/map/userLocation';
 
+import { useAutomaticRetry } from './useAutomaticRetry';
+
 export interface PlaceSearch extends MapState {
   dispatch: Dispatch<MapAction>;
   /** Undefined while loading, and after a failure with nothing cached. */
@@ -54,16 +56,7 @@ export function usePlaceSearch({ status, position }: UserLocation): PlaceSearch 
     }
   }, [places]);
 
-  const isRetryNeeded = isError || results?.isFromCache;
-  useEffect(() => {
-    if (isRetryNeeded) {
-      const unsubscribeFunctions = [
-        services.subscribeToReconnect(refetch),
-        services.subscribeToForeground(refetch),
-      ];
-      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-    }
-  }, [services, isRetryNeeded, refetch]);
+  useAutomaticRetry(isError || results?.isFromCache === true, refetch);
 
   const sortOrigin = position ?? area?.center;
   const sortedPlaces = useMemo(

@@ -22,7 +22,12 @@ export function useUserLocation(): UserLocationState {
 
   useEffect(() => {
     if (isFocused && isAppActive) {
-      return subscribeToUserLocation(location, setUserLocation);
+      return subscribeToUserLocation(location, (next) =>
+        // The previous position stays while a new subscription waits for its first fix.
+        setUserLocation((previous) =>
+          next.status === 'locating' && previous.position ? previous : next,
+        ),
+      );
     }
   }, [location, isFocused, isAppActive, lastRequest]);
 

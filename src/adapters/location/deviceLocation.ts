@@ -8,7 +8,7 @@ import {
   watchPositionAsync,
 } from 'expo-location';
 
-import { toPermissionStatus } from '@/adapters/permissionStatus';
+import { toPermissionDecision, toPermissionStatus } from '@/adapters/permissionStatus';
 
 import type { Location, LocationFix } from './Location';
 
@@ -30,7 +30,7 @@ export const deviceLocation: Location = {
   },
 
   async requestPermission() {
-    return (await requestForegroundPermissionsAsync()).granted ? 'granted' : 'denied';
+    return toPermissionDecision(await requestForegroundPermissionsAsync());
   },
 
   isServiceEnabled: hasServicesEnabledAsync,

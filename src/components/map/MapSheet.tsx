@@ -11,9 +11,9 @@ interface MapSheetProps {
   containerHeight: number;
   /** The height of the controls that the expanded sheet leaves visible. */
   topInset: number;
-  /** The sheet moves to `restingSnap` whenever that or `contentKey` changes. */
+  /** The sheet moves to `restingSnap` when that changes and when a place is selected. */
   restingSnap: 'half' | 'expanded';
-  contentKey: string | undefined;
+  selectedPlaceId: string | undefined;
   /** Rides on the sheet's top right corner. */
   floatingButton: ReactNode;
   children: ReactNode;
@@ -32,7 +32,7 @@ export function MapSheet({
   containerHeight,
   topInset,
   restingSnap,
-  contentKey,
+  selectedPlaceId,
   floatingButton,
   children,
   onCollapsedChange,
@@ -50,8 +50,10 @@ export function MapSheet({
   }));
 
   useEffect(() => {
-    sheetRef.current?.snapToIndex(SNAP_INDEXES[restingSnap]);
-  }, [restingSnap, contentKey]);
+    if (selectedPlaceId) {
+      sheetRef.current?.snapToIndex(SNAP_INDEXES[restingSnap]);
+    }
+  }, [restingSnap, selectedPlaceId]);
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Place } from '@/domain/place';
 import type { PlaceSearch } from '@/hooks/usePlaceSearch';
@@ -13,15 +13,12 @@ import { PlaceRow } from './PlaceRow';
 interface PlaceListProps {
   search: PlaceSearch;
   userLocation: UserLocation;
+  onSelectPlace(place: Place): void;
 }
 
-export function PlaceList({ search, userLocation }: PlaceListProps): ReactElement {
-  const { areaId, category, sortedPlaces, dispatch } = search;
+export function PlaceList({ search, userLocation, onSelectPlace }: PlaceListProps): ReactElement {
+  const { areaId, category, sortedPlaces } = search;
   const SheetScrollView = useBottomSheetScrollableCreator();
-  const selectPlace = useCallback(
-    (place: Place) => dispatch({ type: 'selectPlace', place }),
-    [dispatch],
-  );
 
   return (
     <>
@@ -32,7 +29,7 @@ export function PlaceList({ search, userLocation }: PlaceListProps): ReactElemen
         data={sortedPlaces}
         keyExtractor={(place) => place.id}
         renderItem={({ item }) => (
-          <PlaceRow place={item} userLocation={userLocation} onSelect={selectPlace} />
+          <PlaceRow place={item} userLocation={userLocation} onSelect={onSelectPlace} />
         )}
         renderScrollComponent={SheetScrollView}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -47,6 +47,12 @@ async function navigateToMap(params: object) {
   await flushUpdates();
 }
 
+async function returnToApp() {
+  await act(async () => changeAppState('background'));
+  await act(async () => changeAppState('active'));
+  await flushUpdates();
+}
+
 function listDistances() {
   return screen.queryAllByText(DISTANCE_PATTERN).map(({ props }) => props.children);
 }
@@ -90,11 +96,28 @@ test('offers Settings after a refused prompt', async () => {
 test('recovers on return from Settings', async () => {
   const { adapters } = await openMap({ permission: 'denied' });
 
-  await act(async () => changeAppState('background'));
   adapters.location.setState({ permission: 'granted' });
-  await act(async () => changeAppState('active'));
+  await returnToApp();
 
   expect(await screen.findByText('770 m')).toBeOnTheScreen();
+});
+
+test('replaces the denied banner before the first fix arrives', async () => {
+  const { adapters } = await openMap({ permission: 'denied', position: null });
+
+  adapters.location.setState({ permission: 'granted' });
+  await returnToApp();
+
+  expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
+});
+
+test('keeps the distances while it waits for a new fix', async () => {
+  const { adapters } = await openMap();
+
+  adapters.location.setState({ position: null });
+  await returnToApp();
+
+  expect(listDistances()).toEqual(['111 m', '770 m']);
 });
 
 test('stops reading the location on another tab', async () => {
@@ -111,6 +134,14 @@ test('a row selects its pin', async () => {
   await pressButton(/Taipei Grand Mosque/);
 
   expect(getMapProps()).toMatchObject({ selectedPlace: MOSQUE, camera: { center: MOSQUE } });
+});
+
+test('an open card hides the list from screen readers', async () => {
+  await openMap();
+
+  await pressButton(/Taipei Grand Mosque/);
+
+  expect(screen.queryByText(HOT_POT.name)).not.toBeOnTheScreen();
 });
 
 test('the card of a Muslim-friendly place says that only part of the menu is halal', async () => {
@@ -156,6 +187,16 @@ test('the list works without a map', async () => {
 
   expect(screen.getByText(/The map could not load/)).toBeOnTheScreen();
   expect(listDistances()).toEqual(['111 m', '770 m']);
+});
+
+test('mounts a map that failed to load again on return to the app', async () => {
+  await openMap();
+  await act(async () => getMapProps().onAvailabilityChange(false));
+  const failedMap = screen.UNSAFE_getByType(FakeMapView);
+
+  await returnToApp();
+
+  expect(screen.UNSAFE_getByType(FakeMapView)).not.toBe(failedMap);
 });
 
 test('replaces the last results when connectivity returns', async () => {

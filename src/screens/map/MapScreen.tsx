@@ -5,8 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LocationBanner } from '@/components/map/LocationBanner';
 import { MapControls } from '@/components/map/MapControls';
 import { getSheetHeight, MapSheet } from '@/components/map/MapSheet';
-import { PlaceCard } from '@/components/map/PlaceCard';
-import { PlaceList } from '@/components/map/PlaceList';
+import { MapSheetContent } from '@/components/map/MapSheetContent';
 import { PlacePin } from '@/components/map/PlacePin';
 import { Banner, IconButton } from '@/components/ui';
 import { useAdapters } from '@/context/ServicesContext';
@@ -66,7 +65,7 @@ export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactElement {
         containerHeight={height}
         topInset={controlsHeight}
         restingSnap={isMapAvailable ? 'half' : 'expanded'}
-        contentKey={selectedPlace?.id}
+        selectedPlaceId={selectedPlace?.id}
         floatingButton={
           <IconButton
             icon="locate"
@@ -78,16 +77,7 @@ export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactElement {
         }
         onCollapsedChange={setIsSheetCollapsed}
       >
-        {selectedPlace ? (
-          <PlaceCard
-            key={selectedPlace.id}
-            place={selectedPlace}
-            userLocation={userLocation}
-            onClose={() => dispatch({ type: 'selectPlace', place: null })}
-          />
-        ) : (
-          <PlaceList search={search} userLocation={userLocation} />
-        )}
+        <MapSheetContent search={search} userLocation={userLocation} />
       </MapSheet>
     </View>
   );

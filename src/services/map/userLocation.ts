@@ -28,11 +28,15 @@ export function subscribeToUserLocation(
   let isSubscribed = true;
   const timeoutId = setTimeout(() => reportLocation({ status: 'timedOut' }), FIX_TIMEOUT_MS);
 
-  function reportLocation(userLocation: UserLocation): void {
-    clearTimeout(timeoutId);
+  function notifyListener(userLocation: UserLocation): void {
     if (isSubscribed) {
       listener(userLocation);
     }
+  }
+
+  function reportLocation(userLocation: UserLocation): void {
+    clearTimeout(timeoutId);
+    notifyListener(userLocation);
   }
 
   async function startUpdates(): Promise<(() => void) | void> {
@@ -43,6 +47,7 @@ export function subscribeToUserLocation(
     if (!(await location.isServiceEnabled())) {
       return reportLocation({ status: 'disabled' });
     }
+    notifyListener({ status: 'locating' });
     return location.subscribeToFixes((fix) => reportLocation(toUserLocation(fix)));
   }
 
