@@ -43,6 +43,24 @@ test('merge uploads the records of both sides', async () => {
   expect(listCarrierCodes(phone.api.findBackup()?.document)).toEqual(['/CLOUD01', '/LOCAL01']);
 });
 
+test('merge stores the unchanged, the replaced and the added invoices', async () => {
+  const updatedAt = '2030-01-01T00:00:00.000Z';
+  const unchanged = buildInvoice({ number: 'AB00000001' });
+  const outdated = buildInvoice({ number: 'AB00000002' });
+  const cloudInvoices = [
+    buildInvoice({ number: outdated.number, updatedAt }),
+    buildInvoice({ number: 'AB00000003' }),
+  ];
+  const phone = await createSecondPhone(
+    { invoices: cloudInvoices },
+    { invoices: [unchanged, outdated] },
+  );
+
+  await phone.services.mergeCloudCopy();
+
+  expect((await phone.readRecords()).invoices).toEqual([unchanged, ...cloudInvoices]);
+});
+
 test('a merge that adds nothing to the cloud uploads nothing', async () => {
   const phone = await createSecondPhone(cloud, { carriers: cloud.carriers });
 

@@ -1,6 +1,6 @@
 import { updateAccountState } from '@/db/accountStateRepository';
 import type { Executor } from '@/db/database';
-import { readRecordSet, replaceRecordSet } from '@/db/recordSetRepository';
+import { readRecordSet, replaceRecordSet, updateRecordSet } from '@/db/recordSetRepository';
 import { readRevision } from '@/db/revisionRepository';
 import { AccountError } from '@/domain/accountError';
 import { getCarrierKey, type RecordSet } from '@/domain/backupDocument';
@@ -14,7 +14,8 @@ import { type AccountContext, getUserId } from './accountContext';
 import { backUpNow } from './backup';
 import { deleteOtherAccountTombstones } from './otherAccountTombstones';
 
-type BuildRecords = (cloud: RecordSet, executor: Executor) => Promise<RecordSet>;
+/** Resolves to the records that it stored. */
+type StoreRecords = (cloud: RecordSet, executor: Executor) => Promise<RecordSet>;
 
 /** Rolls back a merge whose `carriers` exceed `MAX_CARRIER_COUNT`. */
 class CarrierLimitError extends Error {
@@ -32,12 +33,11 @@ function createCarrierTombstone(carrier: Carrier): Tombstone {
 async function writeRestoredRecords(
   context: AccountContext,
   cloudCopy: CloudCopy,
-  buildRecords: BuildRecords,
+  storeRecords: StoreRecords,
 ): Promise<void> {
   const userId = getUserId(context);
   const savedPatch = await context.writeRecords(async (executor) => {
-    const records = await buildRecords(cloudCopy.records, executor);
-    await replaceRecordSet(executor, records);
+    const records = await storeRecords(cloudCopy.records, executor);
 
     // `writeRecords` increments the revision after this callback.
     const nextRevision = (await readRevision(executor)) + 1;
@@ -59,7 +59,7 @@ async function writeRestoredRecords(
 /** Resolves to whether the records were written. Their upload, if needed, is not awaited. */
 async function restoreRecords(
   context: AccountContext,
-  buildRecords: BuildRecords,
+  storeRecords: StoreRecords,
 ): Promise<boolean> {
   const { accountStore } = context;
   const { cloudCopy } = accountStore.getState();
@@ -70,7 +70,7 @@ async function restoreRecords(
       throw new AccountError('noBackup');
     }
     try {
-      await writeRestoredRecords(context, cloudCopy, buildRecords);
+      await writeRestoredRecords(context, cloudCopy, storeRecords);
     } catch (error) {
       if (!(error instanceof CarrierLimitError)) {
         throw error;
@@ -88,7 +88,10 @@ async function restoreRecords(
 }
 
 export function replaceWithCloudCopy(context: AccountContext): Promise<boolean> {
-  return restoreRecords(context, async (cloud) => cloud);
+  return restoreRecords(context, async (cloud, executor) => {
+    await replaceRecordSet(executor, cloud);
+    return cloud;
+  });
 }
 
 /** Above the carrier limit, changes nothing and publishes `carrierCandidates` instead. */
@@ -104,6 +107,7 @@ export function mergeCloudCopy(
     if (merged.carriers.length > MAX_CARRIER_COUNT) {
       throw new CarrierLimitError(merged.carriers);
     }
+    await updateRecordSet(executor, local, merged);
     return merged;
   });
 }
