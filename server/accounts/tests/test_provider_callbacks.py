@@ -20,7 +20,6 @@ from accounts.tests.factories import build_bearer_client
 from accounts.tests.oauth_flow import exchange_code, parse_redirect_query, request_authorization
 
 PROVIDER_CLASSES = [GoogleProvider, AppleProvider, LineProvider]
-PROFILE = {"sub": "subject", "email": "user@example.com", "email_verified": True}
 SIGNING_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 
 urlpatterns = [
@@ -31,23 +30,28 @@ urlpatterns = [
 pytestmark = [pytest.mark.django_db, pytest.mark.urls(__name__)]
 
 
-def build_token_response(issuer):
-    claims = {**PROFILE, "iss": issuer, "aud": "client-id", "exp": int(time.time()) + 60}
+@pytest.fixture
+def profile():
+    return {"sub": "subject", "email": "user@example.com", "email_verified": True}
+
+
+def build_tokens(profile, issuer):
+    claims = {**profile, "iss": issuer, "aud": "client-id", "exp": int(time.time()) + 60}
     id_token = jwt.encode(claims, SIGNING_KEY, "RS256", headers={"kid": "key-1"})
     return {"access_token": "access-token", "refresh_token": "refresh-token", "id_token": id_token}
 
 
 @pytest.fixture(autouse=True)
-def mock_providers(monkeypatch, provider_apps):
+def mock_providers(monkeypatch, provider_apps, profile):
     public_key = jwt.algorithms.RSAAlgorithm.to_jwk(SIGNING_KEY.public_key(), as_dict=True)
     bodies_by_url = {
-        "https://oauth2.googleapis.com/token": build_token_response("https://accounts.google.com"),
-        "https://appleid.apple.com/auth/token": build_token_response("https://appleid.apple.com"),
+        "https://oauth2.googleapis.com/token": build_tokens(profile, "https://accounts.google.com"),
+        "https://appleid.apple.com/auth/token": build_tokens(profile, "https://appleid.apple.com"),
         "https://appleid.apple.com/auth/keys": {
             "keys": [{**public_key, "kid": "key-1", "alg": "RS256"}]
         },
-        "https://api.line.me/oauth2/v2.1/token": build_token_response("https://access.line.me"),
-        "https://api.line.me/oauth2/v2.1/verify": PROFILE,
+        "https://api.line.me/oauth2/v2.1/token": build_tokens(profile, "https://access.line.me"),
+        "https://api.line.me/oauth2/v2.1/verify": profile,
     }
 
     def send_request(session, request, **kwargs):
@@ -79,6 +83,12 @@ def test_callback_signs_in_and_stores_the_token_to_revoke(client, provider_id):
 
     assert session["email"] == "user@example.com"
     assert SocialToken.objects.get().token_secret == "refresh-token"
+
+
+@pytest.mark.parametrize("profile", [{"sub": "subject"}])
+@pytest.mark.parametrize("provider_id", ["google", "apple", "line"])
+def test_profile_without_an_email_signs_in(client, provider_id):
+    assert sign_in_with(client, provider_id)["email"] == ""
 
 
 def test_equal_email_at_two_providers_makes_two_accounts(client):
