@@ -65,7 +65,7 @@ export default defineConfig<TestOptions>({
     {
       command: [
         // Metro's cache would keep the EXPO_PUBLIC_API_URL of an earlier export.
-        'npx expo export dev --platform web --output-dir dist --clear',
+        'npm exec --workspace dev -- expo export --platform web --clear',
         `npx sirv dev/dist --single --quiet --port ${APP_PORT}`,
       ].join(' && '),
       cwd: __dirname,
