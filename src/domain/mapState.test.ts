@@ -49,6 +49,26 @@ test('a short pan offers no search', () => {
   expect(applyActions({ type: 'pan', center: NEAR_POSITION }).pannedCenter).toBeNull();
 });
 
+test('selecting a place discards the panned center that the camera leaves', () => {
+  const state = applyActions(
+    { type: 'pan', center: FAR_POSITION },
+    { type: 'selectPlace', place: buildPlace(NEAR_POSITION) },
+  );
+
+  expect(state.pannedCenter).toBeNull();
+});
+
+test('closing the card of a distant saved place offers a search around it', () => {
+  const place = buildPlace(FAR_POSITION);
+
+  const state = applyActions(
+    { type: 'openSavedPlace', place },
+    { type: 'selectPlace', place: null },
+  );
+
+  expect(state.pannedCenter).toBe(place);
+});
+
 test('choosing a category ends the wider search', () => {
   const state = applyActions({ type: 'widenArea' }, { type: 'selectCategory', category: 'store' });
 

@@ -102,11 +102,14 @@ export function reduceMapState(state: MapState, action: MapAction): MapState {
         : nextState;
     }
     case 'selectPlace':
-      return {
-        ...state,
-        selectedPlace: action.place,
-        camera: action.place ? { center: action.place } : state.camera,
-      };
+      return action.place
+        ? {
+            ...state,
+            selectedPlace: action.place,
+            camera: { center: action.place },
+            pannedCenter: null,
+          }
+        : { ...state, selectedPlace: null };
     case 'openSavedPlace':
       return {
         ...reduceMapState(state, { type: 'pan', center: action.place }),

@@ -63,7 +63,10 @@ export function SchematicMapView({
         {...markerProps}
         projection={projection}
         topInset={insets.top}
-        onExpandCluster={(center) => setView({ center, zoom: view.zoom + 1.5 })}
+        onExpandCluster={(center) => {
+          setView({ center, zoom: view.zoom + 1.5 });
+          onPan(center);
+        }}
       />
     </View>
   );

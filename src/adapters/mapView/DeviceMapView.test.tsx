@@ -30,6 +30,7 @@ jest.mock('@rnmapbox/maps', () => {
 });
 
 const PLACE = buildPlace();
+const CLUSTER = toPointFeature({ lat: 24, lng: 121 }, { cluster: true });
 
 async function renderMap(accessToken = 'pk.test') {
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = accessToken;
@@ -119,11 +120,18 @@ test('a press on a pin selects its place', async () => {
 
 test('a press on a cluster zooms in until it splits', async () => {
   await renderMap();
-  const cluster = toPointFeature({ lat: 24, lng: 121 }, { cluster: true });
 
-  await act(() => getPlaceSourceProps().onPress({ features: [cluster] }));
+  await act(() => getPlaceSourceProps().onPress({ features: [CLUSTER] }));
 
   expect(mockSetCamera.mock.lastCall).toMatchObject([
     { centerCoordinate: [121, 24], zoomLevel: 16 },
   ]);
+});
+
+test('a press on a cluster counts as a pan', async () => {
+  const { onPan } = await renderMap();
+
+  await act(() => getPlaceSourceProps().onPress({ features: [CLUSTER] }));
+
+  expect(onPan).toHaveBeenCalledWith({ lat: 24, lng: 121 });
 });

@@ -20,7 +20,7 @@ export interface MapViewProps {
   Pin: ComponentType<MapPinProps>;
   /** Called with null for a tap beside every pin. */
   onSelectPlace: (place: Place | null) => void;
-  /** Called with the new center after a gesture, never after a change of `camera`. */
+  /** Called after a gesture or a press on a cluster, never after a change of `camera`. */
   onPan: (center: Position) => void;
   /** Called when the map cannot be drawn (no token or no tiles), and again once it can. */
   onAvailabilityChange: (isAvailable: boolean) => void;

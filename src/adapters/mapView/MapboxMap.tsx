@@ -61,6 +61,11 @@ export function MapboxMap({
     }
   }
 
+  function expandCluster(clusterCamera: MapCamera): void {
+    moveCamera(clusterCamera);
+    onPan(clusterCamera.center);
+  }
+
   const ornamentBottom = insets.bottom + spacing.small;
   return (
     <MapView
@@ -89,7 +94,7 @@ export function MapboxMap({
           zoomLevel: DEFAULT_ZOOM,
         }}
       />
-      <MapboxLayers {...layerProps} onExpandCluster={moveCamera} />
+      <MapboxLayers {...layerProps} onExpandCluster={expandCluster} />
     </MapView>
   );
 }

@@ -1,3 +1,4 @@
+import { writeValue } from '@/db/keyValueRepository';
 import { keyValues } from '@/db/schema/keyValues';
 import type { Place } from '@/domain/place';
 import { TEST_INSTANT } from '@test/clock';
@@ -68,4 +69,30 @@ test('offline, a category without cached places fails instead of appearing empty
   server.isReachable = false;
 
   await expect(searchPlaces(services, AREA, 'mosque')).rejects.toThrow('Network Error');
+});
+
+test('a search that finds nothing keeps the last results for offline use', async () => {
+  const { server, services } = await createAppAfterSearch([MOSQUE]);
+  server.setHandler('GET /places', () => ({ body: [] }));
+  await searchPlaces(services, AREA, null);
+  server.isReachable = false;
+
+  expect((await searchPlaces(services, AREA, null)).places).toEqual([MOSQUE]);
+});
+
+test('offline, corrupt last results count as none', async () => {
+  const { server, services } = await createAppAfterSearch([MOSQUE]);
+  await services.database.transaction((executor) =>
+    writeValue(executor, 'lastPlaces.all', { places: [{ id: 1 }] }),
+  );
+  server.isReachable = false;
+
+  await expect(searchPlaces(services, AREA, null)).rejects.toThrow('Network Error');
+});
+
+test('a response with an unknown category lists that place as "other"', async () => {
+  const { server, services } = await createTestApp();
+  server.setHandler('GET /places', () => ({ body: [{ ...MOSQUE, category: 'temple' }] }));
+
+  expect((await searchPlaces(services, AREA, null)).places).toMatchObject([{ category: 'other' }]);
 });

@@ -76,7 +76,9 @@ export async function searchPlaces(
       .map((place) => placeSchema.parse(place))
       .filter((place) => getDistanceMeters(area.center, place) <= area.radiusMeters);
     const results = { places, fetchedAt: new Date().toISOString() };
-    writeLastResults(database, category, results).catch(console.warn);
+    if (places.length > 0) {
+      writeLastResults(database, category, results).catch(console.warn);
+    }
     return { ...results, isFromCache: false };
   } catch (error) {
     const lastResults = await readLastResults(database, category);
