@@ -53,15 +53,19 @@ class RedisServer:
             return bool(client.pubsub_channels("*__group__*"))
 
 
+def connect_websocket(port):
+    return connect(f"ws://{LOOPBACK_HOST}:{port}/live", proxy=None, open_timeout=TIMEOUT_SECONDS)
+
+
 @dataclass
 class Deployment:
     redis_server: RedisServer
     first_instance: httpx.Client
     second_instance: httpx.Client
-    live_url: str
+    live_port: int
 
     def connect_websocket(self):
-        return connect(self.live_url, proxy=None, open_timeout=TIMEOUT_SECONDS)
+        return connect_websocket(self.live_port)
 
     def count_deals(self):
         return len(self.second_instance.get("/deals").json()["results"])
@@ -88,7 +92,7 @@ def running_deployment(django_db_setup, tmp_path_factory):
             for run in (run_gunicorn, run_gunicorn, run_daphne)
         )
         instances = [stack.enter_context(build_http_client(port)) for port in http_ports]
-        yield Deployment(redis_server, *instances, f"ws://{LOOPBACK_HOST}:{live_port}/live")
+        yield Deployment(redis_server, *instances, live_port)
 
 
 @pytest.fixture
@@ -143,9 +147,25 @@ def test_health_check_passes_without_redis(deployment):
     assert (response.status_code, response.json()) == (200, {"database": True, "redis": False})
 
 
-def test_websocket_is_refused_without_redis(deployment):
-    with deployment.interrupt_redis(), pytest.raises(InvalidStatus, match="403"):
-        deployment.connect_websocket()
+def test_websocket_is_refused_by_an_instance_that_never_reached_redis(deployment, tmp_path):
+    redis_url = deployment.redis_server.url
+    environment = build_production_environment(redis_url=redis_url, data_directory=tmp_path)
+
+    with (
+        deployment.interrupt_redis(),
+        run_daphne(environment, tmp_path / "server.log") as port,
+        pytest.raises(InvalidStatus, match="403"),
+    ):
+        connect_websocket(port)
+
+
+def test_websockets_of_an_instance_share_one_subscription(deployment):
+    with redis.from_url(deployment.redis_server.url) as client, deployment.connect_websocket():
+        wait_until(deployment.redis_server.has_group_subscriber)
+        channels = set(client.pubsub_channels())
+
+        with deployment.connect_websocket():
+            assert set(client.pubsub_channels()) == channels
 
 
 def test_stale_entry_expires_within_60_seconds_after_redis_returns(deployment, publish_deal):
