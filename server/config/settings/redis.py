@@ -36,6 +36,8 @@ CHANNEL_LAYERS = {
                     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
                     # Reconnects once when Redis has restarted under an idle connection.
                     "retry_on_error": [RedisConnectionError],
+                    # Seconds between pings, which keep an idle subscription's connection open.
+                    "health_check_interval": 30,
                 },
             ],
             "prefix": REDIS_KEY_PREFIX,
@@ -47,6 +49,8 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:",
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    # A request that enqueues a task must not wait for Redis. Workers reconnect as set below.
+    "max_retries": 0,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
