@@ -16,7 +16,7 @@ from core.admin.file_import import FileImportForm
 from core.date_forms import TaiwanDateField
 from lottery.ministry_feed import split_numbers
 from lottery.models import CloudPrizeList, WinningPeriod
-from lottery.models.winning_periods import FIRST_NUMBER_COUNT
+from lottery.models.winning_periods import FIRST_NUMBER_COUNT, validate_eight_digits
 from lottery.periods import (
     format_period,
     get_latest_drawn_period_id,
@@ -31,7 +31,7 @@ DATE_FIELD_NAMES = ["draw_date", "claim_start", "claim_end"]
 SELECTABLE_PERIOD_COUNT = 60
 
 
-class NumberField(forms.Field):
+class DigitsField(forms.Field):
     """Digits as text, which keeps leading zeros. Full-width digits become ASCII."""
 
     widget = UnfoldAdminTextInputWidget({"autocomplete": "off", "class": "winning-number"})
@@ -40,7 +40,12 @@ class NumberField(forms.Field):
         return unicodedata.normalize("NFKC", value or "").strip()
 
 
-class NumberListField(NumberField):
+class NumberField(DigitsField):
+    def to_python(self, value: Any) -> str:
+        return "".join(super().to_python(value).split())
+
+
+class NumberListField(DigitsField):
     def __init__(self, *, digit_count: int, **kwargs: Any) -> None:
         self.digit_count = digit_count
         super().__init__(**kwargs)
@@ -68,8 +73,8 @@ class WinningPeriodForm(forms.ModelForm):  # type: ignore[type-arg]
     period_id = forms.ChoiceField(
         label="Period", choices=list_period_choices, widget=UnfoldAdminSelectWidget
     )
-    special = NumberField(label="Special prize (特別獎)")
-    grand = NumberField(label="Grand prize (特獎)")
+    special = NumberField(label="Special prize (特別獎)", validators=[validate_eight_digits])
+    grand = NumberField(label="Grand prize (特獎)", validators=[validate_eight_digits])
     first = NumberListField(
         label="First prizes (頭獎)", digit_count=8, help_text="Three numbers, separated by spaces."
     )

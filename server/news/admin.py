@@ -1,5 +1,6 @@
 from django import forms
 from django.contrib import admin
+from django.db.models import URLField
 from django.utils.text import Truncator
 from unfold.widgets import UnfoldAdminSelectWidget
 
@@ -40,6 +41,7 @@ class NewsItemAdmin(ContentAdmin, FileImportAdmin):
         "get_publication_status",
     )
     list_filter = (PublicationStatusFilter, "category", "source_name", TranslationCoverageFilter)
+    formfield_overrides = {URLField: {"assume_scheme": "https"}}
     fieldsets = (
         ("Article", {"fields": ["category", "source_name", "source_url"]}),
         ("Text", {"fields": ["title", "body", "original_language"]}),

@@ -3,6 +3,7 @@ from typing import Any, Literal
 
 from django.contrib import admin
 from django.db import transaction
+from django.db.models import URLField
 from django.http import HttpRequest
 from django.utils.text import Truncator
 from unfold.admin import ModelAdmin
@@ -28,6 +29,7 @@ class FeedAdmin(ModelAdmin):
     list_before_template = "operations/feed_introduction.html"
     search_fields = ("name", "url")
     readonly_fields = ("get_status", "last_polled_at", "last_result")
+    formfield_overrides = {URLField: {"assume_scheme": "https"}}
     fieldsets = (
         ("Source", {"fields": ["name", "url", "kind", "is_enabled"]}),
         ("For a news feed", {"fields": ["language", "category"]}),

@@ -54,6 +54,12 @@ def test_full_width_digits_are_normalized_with_their_leading_zeros(operator_clie
     assert (period.grand, period.first[0]) == ("00507588", "02096005")
 
 
+def test_space_inside_a_single_number_is_ignored(operator_client):
+    add_period(operator_client, grand="7616 0702", grand_confirmation="76160702")
+
+    assert WinningPeriod.objects.get().grand == "76160702"
+
+
 @pytest.mark.parametrize(
     ("changes", "expected_field_name"),
     [

@@ -23,6 +23,12 @@ def test_source_must_be_a_web_address(operator_client, source_url):
     assert list(response.context["adminform"].errors) == ["source_url"]
 
 
+def test_source_without_a_scheme_becomes_https(operator_client):
+    operator_client.post(f"{LIST_URL}add/", {**FORM_VALUES, "source_url": "news.example/1"})
+
+    assert NewsItem.objects.get().source_url == "https://news.example/1"
+
+
 def test_uploaded_feed_is_listed_as_drafts(operator_client):
     file = SimpleUploadedFile("feed.xml", build_rss(build_rss_item(title="Lanterns")))
     values = {"file": file, "language": "en", "category": "events"}

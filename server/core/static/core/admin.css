@@ -1,13 +1,20 @@
 /* White on the accent color has a contrast of 3.1; the app's onAccent color has 6.0. */
 html .bg-primary-600.text-white,
 html .bg-primary-600 .text-white,
-#changelist-actions {
+#changelist-actions,
+#changelist-actions .material-symbols-outlined {
   color: var(--color-base-950);
 }
 
+#changelist-actions option,
 #changelist-actions button[name='index'] {
   background: var(--color-base-950);
   color: var(--color-base-100);
+}
+
+/* django-unfold's red for field errors has a contrast of 4.4; this one has 6.6. */
+html.dark .dark\:text-red-500 {
+  color: #ff7a85;
 }
 
 .sign-in-logo {

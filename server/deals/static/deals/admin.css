@@ -2,6 +2,7 @@
   align-items: center;
   display: flex;
   gap: 12px;
+  min-width: 200px;
   text-align: left;
 }
 
