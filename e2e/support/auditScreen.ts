@@ -44,18 +44,18 @@ function findLayoutProblems(minimumTargetSize: number) {
   ];
 }
 
-/** Returns one line for each accessibility or layout problem of the visible screen. */
-export async function auditScreen(page: Page) {
+export function auditLayout(page: Page) {
+  return page.evaluate(findLayoutProblems, sizes.touchTarget);
+}
+
+export async function auditAccessibility(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .withRules(AXE_RULES)
     .exclude('[aria-hidden=true]')
     .setLegacyMode()
     .analyze();
-  return [
-    ...violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(-120)} ${failureSummary}`),
-    ),
-    ...(await page.evaluate(findLayoutProblems, sizes.touchTarget)),
-  ];
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(-120)} ${failureSummary}`),
+  );
 }

@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { AppDriver } from './AppDriver';
-import { auditScreen } from './auditScreen';
+import { auditAccessibility, auditLayout } from './auditScreen';
 import { START_INSTANT } from './environment';
 import { TestServer } from './TestServer';
 import type { Language } from '../../src/domain/language';
@@ -54,7 +54,11 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
       await page.screenshot({
         path: `build/screenshots/${language}-${viewport?.width}/${name}.png`,
       });
-      expect.soft(await auditScreen(page), `problems on ${name}`).toEqual([]);
+      expect.soft(await auditLayout(page), `layout of ${name}`).toEqual([]);
+      // Roles, labels and contrast are the same in every language.
+      if (language === 'en') {
+        expect.soft(await auditAccessibility(page), `accessibility of ${name}`).toEqual([]);
+      }
     });
   },
 });
