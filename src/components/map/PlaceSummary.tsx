@@ -59,12 +59,20 @@ export function PlaceSummary({
         >
           {primaryName}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {distance && !hasDistanceColumn && (
-            <Text font="bold" color="text">{`${distance} · `}</Text>
+        {/* On a narrow screen, `secondaryName` wraps as a whole. */}
+        <View style={styles.caption}>
+          <Text variant="caption" color="textMuted">
+            {distance && !hasDistanceColumn && (
+              <Text font="bold" color="text">{`${distance} · `}</Text>
+            )}
+            {secondaryName ? `${label} ·` : label}
+          </Text>
+          {secondaryName !== '' && (
+            <Text variant="caption" color="textMuted">
+              {secondaryName}
+            </Text>
           )}
-          {secondaryName ? `${label} · ${secondaryName}` : label}
-        </Text>
+        </View>
       </View>
       {distance && hasDistanceColumn && <Text font="bold">{distance}</Text>}
     </View>
@@ -74,4 +82,5 @@ export function PlaceSummary({
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   texts: { flex: 1 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.tiny },
 });
