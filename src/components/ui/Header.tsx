@@ -1,12 +1,15 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type ColorName, sizes, spacing } from '@/theme';
 
 import { type HeaderSearch, HeaderSearchField } from './HeaderSearchField';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Below this window width, a title beside a back or close button uses a smaller variant. */
+const NARROW_WINDOW_WIDTH = 360;
 
 interface HeaderProps {
   title: string;
@@ -33,6 +36,8 @@ export function Header({
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const hasLeadingButton = Boolean(onBack ?? onClose);
+  const isCompact = useWindowDimensions().width < NARROW_WINDOW_WIDTH && hasLeadingButton;
 
   if (search && isSearchOpen) {
     return (
@@ -50,8 +55,8 @@ export function Header({
       {onClose && (
         <IconButton icon="close" label={t('common.close')} color={color} onPress={onClose} />
       )}
-      <View style={[styles.titles, !onBack && !onClose && styles.titlesAtEdge]}>
-        <Text role="heading" variant="title" font="bold" color={color}>
+      <View style={[styles.titles, !hasLeadingButton && styles.titlesAtEdge]}>
+        <Text role="heading" variant={isCompact ? 'subtitle' : 'title'} font="bold" color={color}>
           {title}
         </Text>
         {subtitle ? (
