@@ -5,7 +5,7 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-export type ShowToast = (toast: Toast) => void;
+type ShowToast = (toast: Toast) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

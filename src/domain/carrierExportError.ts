@@ -1,4 +1,4 @@
-export type CarrierExportErrorCode =
+type CarrierExportErrorCode =
   'tooLarge' | 'unreadable' | 'notUtf8' | 'missingColumns' | 'noInvoices' | 'ambiguousDates';
 
 /** Rejects a whole file. `value` is the text that the message to the user quotes. */

@@ -3,7 +3,7 @@ import { addDaysToDate, isIsoDate } from '@/domain/taiwanTime';
 import { normalizeTypedCode } from '@/domain/typedText';
 
 /** The indexes of the year, the month and the day among the three parts of a date. */
-export type DateOrder = readonly [number, number, number];
+type DateOrder = readonly [number, number, number];
 
 const YEAR_FIRST: DateOrder = [0, 1, 2];
 const DAY_FIRST: DateOrder = [2, 1, 0];
