@@ -25,14 +25,14 @@ DISCOUNT_PATTERN = re.compile(
 
 def parse_offer(text: str) -> Offer:
     """Raise `ValueError` unless `text` is exactly one offer. 79折 means paying 79%: 21% off."""
-    wording = "".join(unicodedata.normalize("NFKC", text).casefold().split())
-    wording = wording.translate(CHINESE_DIGITS)
+    normalized_text = "".join(unicodedata.normalize("NFKC", text).casefold().split())
+    normalized_text = normalized_text.translate(CHINESE_DIGITS)
     for synonym, replacement in SYNONYMS.items():
-        wording = wording.replace(synonym, replacement)
+        normalized_text = normalized_text.replace(synonym, replacement)
 
-    if match := BUY_GET_PATTERN.fullmatch(wording):
+    if match := BUY_GET_PATTERN.fullmatch(normalized_text):
         return Offer(OfferType.BUY_GET, buy_quantity=int(match[1]), free_quantity=int(match[2]))
-    if match := DISCOUNT_PATTERN.fullmatch(wording):
+    if match := DISCOUNT_PATTERN.fullmatch(normalized_text):
         if match["percent_off"]:
             percent_off = int(match["percent_off"])
         else:

@@ -17,7 +17,7 @@ def load_cloud_prize_list(list_id: int) -> None:
 
 @shared_task
 def resume_cloud_prize_loads() -> None:
-    """Enqueue pending lists again: Redis may have been down, or their worker may have died."""
+    """Enqueue pending lists again: Redis may have been unreachable, or their worker killed."""
     pending_lists = CloudPrizeList.objects.filter(
         status__in=CloudPrizeList.PENDING_STATUSES, updated_at__lt=timezone.now() - RESUME_DELAY
     )

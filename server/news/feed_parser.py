@@ -85,8 +85,8 @@ def _parse_document(data: bytes) -> Any:
         raise ImportFileError(
             "The file is not an RSS or Atom feed: it has no <rss> or <feed> root."
         )
-    defect = document.get("bozo_exception")
-    if isinstance(defect, SAXParseException) and defect.getMessage() in TRUNCATION_MESSAGES:
+    xml_error = document.get("bozo_exception")
+    if isinstance(xml_error, SAXParseException) and xml_error.getMessage() in TRUNCATION_MESSAGES:
         raise ImportFileError("The feed is cut off before its end. Download it again.")
     return document
 

@@ -18,7 +18,7 @@ from places.serializers import PlaceSearchSerializer, PlaceSerializer
 class PlaceViewSet(mixins.RetrieveModelMixin, viewsets.GenericViewSet[Place]):
     queryset = Place.objects.all()
     serializer_class = PlaceSerializer
-    # The serializer has camelCase names: converting the keys of 200 places outlasts the search.
+    # The serializer uses camelCase: converting the keys of 200 places is slower than the query.
     renderer_classes = [JSONRenderer]
 
     @extend_schema(

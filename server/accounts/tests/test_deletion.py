@@ -93,7 +93,7 @@ def test_signing_in_again_makes_a_new_empty_account():
     assert build_bearer_client(new_session["accessToken"]).get("/backup").status_code == 404
 
 
-def test_repeated_request_and_purge_spare_the_new_account():
+def test_repeated_request_and_purge_keep_the_new_account():
     old_device = build_bearer_client(sign_in()["refreshToken"])
     old_device.delete("/account")
     new_session = sign_in()

@@ -66,7 +66,7 @@ def mock_providers(monkeypatch, provider_apps, profile):
         monkeypatch.setitem(registry.provider_map, provider.id, provider)
 
 
-def sign_in_with(browser, provider_id):
+def sign_in_with_provider(browser, provider_id):
     query = parse_redirect_query(request_authorization(browser, provider=provider_id))
     callback_path = urlsplit(query["redirect_uri"]).path
     send_callback = browser.post if query.get("response_mode") == "form_post" else browser.get
@@ -79,7 +79,7 @@ def sign_in_with(browser, provider_id):
 
 @pytest.mark.parametrize("provider_id", ["google", "apple", "line"])
 def test_callback_signs_in_and_stores_the_token_to_revoke(client, provider_id):
-    session = sign_in_with(client, provider_id)
+    session = sign_in_with_provider(client, provider_id)
 
     assert session["email"] == "user@example.com"
     assert SocialToken.objects.get().token_secret == "refresh-token"
@@ -88,8 +88,11 @@ def test_callback_signs_in_and_stores_the_token_to_revoke(client, provider_id):
 @pytest.mark.parametrize("profile", [{"sub": "subject"}])
 @pytest.mark.parametrize("provider_id", ["google", "apple", "line"])
 def test_profile_without_an_email_signs_in(client, provider_id):
-    assert sign_in_with(client, provider_id)["email"] == ""
+    assert sign_in_with_provider(client, provider_id)["email"] == ""
 
 
 def test_equal_email_at_two_providers_makes_two_accounts(client):
-    assert sign_in_with(client, "google")["userId"] != sign_in_with(client, "apple")["userId"]
+    assert (
+        sign_in_with_provider(client, "google")["userId"]
+        != sign_in_with_provider(client, "apple")["userId"]
+    )

@@ -37,7 +37,7 @@ def provider(monkeypatch, provider_apps):
     return mock
 
 
-def delete_account_of(provider_id):
+def delete_provider_account(provider_id):
     user = AppAccountFactory()
     account = SocialAccount.objects.create(user=user, provider=provider_id, uid="subject")
     SocialToken.objects.create(account=account, token="access-token", token_secret="refresh-token")
@@ -46,7 +46,7 @@ def delete_account_of(provider_id):
 
 
 def test_google_receives_the_refresh_token(provider):
-    delete_account_of("google")
+    delete_provider_account("google")
 
     [request] = provider.requests
     assert request.url == "https://oauth2.googleapis.com/revoke"
@@ -54,7 +54,7 @@ def test_google_receives_the_refresh_token(provider):
 
 
 def test_apple_receives_the_refresh_token_with_a_signed_client_secret(provider, apple_key):
-    delete_account_of("apple")
+    delete_provider_account("apple")
 
     [request] = provider.requests
     form = parse_form(request)
@@ -73,7 +73,7 @@ def test_apple_receives_the_refresh_token_with_a_signed_client_secret(provider, 
 
 
 def test_line_is_deauthorized_with_a_renewed_user_token(provider):
-    delete_account_of("line")
+    delete_provider_account("line")
 
     request = provider.requests[-1]
     assert request.url == "https://api.line.me/user/v1/deauthorize"
@@ -84,7 +84,7 @@ def test_line_is_deauthorized_with_a_renewed_user_token(provider):
 def test_already_revoked_token_does_not_postpone_the_purge(provider):
     provider.status_code = 400
 
-    delete_account_of("google")
+    delete_provider_account("google")
 
     assert not User.objects.exists()
 
@@ -92,7 +92,7 @@ def test_already_revoked_token_does_not_postpone_the_purge(provider):
 def test_provider_outage_keeps_the_token_for_the_next_run(provider, mailoutbox):
     provider.status_code = 503
 
-    delete_account_of("google")
+    delete_provider_account("google")
 
     assert SocialToken.objects.exists()
     assert mailoutbox == []
@@ -100,7 +100,7 @@ def test_provider_outage_keeps_the_token_for_the_next_run(provider, mailoutbox):
 
 def test_provider_outage_does_not_postpone_the_purge_past_the_retry_period(provider, advance_clock):
     provider.status_code = 503
-    delete_account_of("google")
+    delete_provider_account("google")
     advance_clock(RETRY_PERIOD + timedelta(minutes=1))
 
     purge_deleted_accounts()

@@ -154,10 +154,10 @@ def test_library_management_pages_are_not_mounted(client, path):
     assert client.get(path).status_code == 404
 
 
-def test_a_dormitory_signs_in_from_one_address_within_a_minute(time_machine):
+def test_rate_limit_allows_30_sign_ins_a_minute_from_one_address(time_machine):
     time_machine.move_to("2027-01-08T12:00:00+08:00", tick=False)
 
-    user_ids = {sign_in(f"resident{index}@example.com")["userId"] for index in range(30)}
+    user_ids = {sign_in(f"user{index}@example.com")["userId"] for index in range(30)}
 
     assert len(user_ids) == 30
 

@@ -48,15 +48,15 @@ def test_stale_revision_gets_409_and_changes_nothing(device, base_revision):
     assert device.get("/backup").json() == expected
 
 
-def test_empty_phone_cannot_erase_a_backup():
+def test_empty_device_cannot_erase_a_backup():
     user = AppAccountFactory()
     create_device_client(user).put("/backup", build_upload(invoice_count=5))
-    empty_phone = create_device_client(user)
+    empty_device = create_device_client(user)
 
-    response = empty_phone.put("/backup", build_upload(carriers=[], invoices=[], favorites=[]))
+    response = empty_device.put("/backup", build_upload(carriers=[], invoices=[], favorites=[]))
 
     assert response.status_code == 409
-    assert len(empty_phone.get("/backup").json()["document"]["invoices"]) == 5
+    assert len(empty_device.get("/backup").json()["document"]["invoices"]) == 5
 
 
 @pytest.mark.django_db(transaction=True)

@@ -50,7 +50,7 @@ UNFOLD = {
     "SIDEBAR": {"navigation": "core.admin.navigation.build_sidebar"},
 }
 
-# A lockout applies to one client address, so a stranger's failures never block the operator.
+# A lockout applies to one client address, so other addresses can still log in to the account.
 AXES_LOCKOUT_PARAMETERS = ["ip_address"]
 AXES_CLIENT_IP_CALLABLE = "core.client_address.get_client_address"
 AXES_FAILURE_LIMIT = 5

@@ -9,7 +9,7 @@ from core.admin.navigation import SECTIONS
 
 PASSWORD = "correct-password"
 OPERATOR_ADDRESS = "192.0.2.1"
-STRANGER_ADDRESS = "192.0.2.2"
+LOCKED_ADDRESS = "192.0.2.2"
 
 
 @pytest.fixture
@@ -26,15 +26,15 @@ def log_in(client, operator, settings):
 
 
 @pytest.fixture
-def lock_out_stranger(log_in, settings):
+def lock_out_address(log_in, settings):
     for _ in range(settings.AXES_FAILURE_LIMIT):
-        log_in("incorrect", STRANGER_ADDRESS)
+        log_in("incorrect", LOCKED_ADDRESS)
 
 
-@pytest.mark.usefixtures("lock_out_stranger")
+@pytest.mark.usefixtures("lock_out_address")
 class TestLockout:
     def test_locked_address_is_refused_with_the_correct_password(self, log_in):
-        response = log_in(PASSWORD, STRANGER_ADDRESS)
+        response = log_in(PASSWORD, LOCKED_ADDRESS)
 
         assert response.status_code == 429
         assert "Try again in 15 minutes" in response.text
@@ -43,14 +43,14 @@ class TestLockout:
         assert log_in(PASSWORD, OPERATOR_ADDRESS).status_code == 302
 
     def test_client_supplied_forwarded_address_is_ignored(self, log_in):
-        assert log_in(PASSWORD, f"{OPERATOR_ADDRESS}, {STRANGER_ADDRESS}").status_code == 429
+        assert log_in(PASSWORD, f"{OPERATOR_ADDRESS}, {LOCKED_ADDRESS}").status_code == 429
 
     def test_lockout_expires_despite_further_failures(self, log_in, time_machine):
         time_machine.move_to(timezone.now() + timedelta(minutes=10))
-        log_in("incorrect", STRANGER_ADDRESS)
+        log_in("incorrect", LOCKED_ADDRESS)
         time_machine.shift(timedelta(minutes=6))
 
-        assert log_in(PASSWORD, STRANGER_ADDRESS).status_code == 302
+        assert log_in(PASSWORD, LOCKED_ADDRESS).status_code == 302
 
 
 def test_operator_has_permissions_on_content_only(operator):

@@ -30,7 +30,7 @@ class PreviewRow:
     number: int
     deal: Deal
     outcome: Outcome
-    note: str = ""
+    skip_reason: str = ""
 
 
 @dataclass(frozen=True)
@@ -48,7 +48,7 @@ class DealImportPreview:
             created_count=counts[Outcome.NEW],
             updated_count=counts[Outcome.UPDATED],
             unchanged_count=counts[Outcome.UNCHANGED],
-            skipped_rows=[f"Row {row.number}: {row.note}" for row in skipped_rows],
+            skipped_rows=[f"Row {row.number}: {row.skip_reason}" for row in skipped_rows],
         )
 
 

@@ -108,9 +108,9 @@ class DealResource(Resource):
         if errors:
             raise ValidationError(errors)
         instance.full_clean(validate_unique=False, validate_constraints=False)
-        self.validate_unrepeated(instance, row["number"])
+        self.validate_unique_row(instance, row["number"])
 
-    def validate_unrepeated(self, deal: Deal, row_number: int) -> None:
+    def validate_unique_row(self, deal: Deal, row_number: int) -> None:
         keys: list[DealKey | UUID] = [deal.id]
         keys += build_deal_keys(deal.merchant, deal.valid_from, deal.title)
         for key in keys:

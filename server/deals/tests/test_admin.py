@@ -15,12 +15,12 @@ LIST_URL = "/admin/deals/deal/"
 
 @pytest.fixture
 def submit_form(operator_client):
-    def submit(url=f"{LIST_URL}add/", **values):
+    def post_form(url=f"{LIST_URL}add/", **values):
         return operator_client.post(
             url, build_deal_row(kind="other", original_language="en", **values)
         )
 
-    return submit
+    return post_form
 
 
 def test_form_saves_a_draft_with_a_text_per_language(submit_form):

@@ -21,7 +21,7 @@ def seed_samples(
     build_row: Callable[[Sample, dict[str, Any]], ContentModel],
     get_dates: Callable[[Sample, date], dict[str, date]],
 ) -> None:
-    """Create the samples never seeded before, and renew the dates that the operator left alone."""
+    """Create the samples never seeded before, and renew their unedited dates."""
     today = timezone.localdate()
     rows: Manager[Any] = model._default_manager
     reference_dates = dict(SeededSample.objects.values_list("id", "reference_date"))

@@ -11,7 +11,7 @@ NUMBERS = {"special": "97606522", "grand": "76160702", "first": "02096005 287450
 
 
 @pytest.fixture(autouse=True)
-def fix_clock(time_machine):
+def set_clock(time_machine):
     time_machine.move_to(datetime(2027, 1, 8, tzinfo=UTC).timestamp())
 
 

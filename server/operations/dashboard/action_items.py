@@ -91,11 +91,11 @@ def _find_lottery_items() -> Iterator[ActionItem]:
 def _find_feed_items() -> Iterator[ActionItem]:
     statuses = (Feed.Status.FAILED, Feed.Status.INCOMPLETE)
     for feed in Feed.objects.filter(is_enabled=True, last_status__in=statuses):
-        problem = "failed" if feed.last_status == Feed.Status.FAILED else "skipped items"
+        status_text = "failed" if feed.last_status == Feed.Status.FAILED else "skipped items"
         yield ActionItem(
             severity="warning",
             icon="rss_feed",
-            title=f"The feed “{feed}” {problem}",
+            title=f"The feed “{feed}” {status_text}",
             detail=feed.last_result,
             link_label="Open feed",
             url=reverse("admin:operations_feed_change", args=[feed.id]),

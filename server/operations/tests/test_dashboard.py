@@ -24,7 +24,7 @@ def list_titles(operator_client):
     return lambda: [item.title for item in operator_client.get("/admin/").context["action_items"]]
 
 
-def test_says_when_nothing_needs_doing(operator_client):
+def test_shows_the_empty_state_without_action_items(operator_client):
     assert "All up to date" in operator_client.get("/admin/").text
 
 
@@ -41,7 +41,7 @@ def test_lists_missing_numbers(list_titles, time_machine, now, expected_title):
     assert list_titles() == [expected_title]
 
 
-def test_lists_draft_numbers_before_routine_work(list_titles):
+def test_lists_draft_numbers_before_routine_items(list_titles):
     DealFactory(is_published=False)
     WinningPeriodFactory(period_id="2026-07", is_published=False)
 
@@ -66,7 +66,7 @@ def test_lists_failed_feeds_and_imports(list_titles):
     assert list_titles() == ["The feed “Labor news” failed", "1 import run failed"]
 
 
-def test_expired_deal_needs_nothing(list_titles):
+def test_expired_deal_has_no_action_item(list_titles):
     DealFactory(valid_to=date(2027, 1, 23))
     DealFactory(valid_to=date(2027, 1, 23), is_published=False)
 

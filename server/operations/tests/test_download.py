@@ -86,8 +86,8 @@ def test_sends_nothing_to_a_loopback_address(server):
 
 
 def test_validates_the_address_again_after_a_redirect(server, monkeypatch):
-    verdicts = iter([True, False])
-    monkeypatch.setattr("operations.download.is_public_address", lambda address: next(verdicts))
+    results = iter([True, False])
+    monkeypatch.setattr("operations.download.is_public_address", lambda address: next(results))
     server.responses["/old"] = (302, {"Location": "/feed"}, b"")
 
     with pytest.raises(ImportFileError, match="not on the public internet"):

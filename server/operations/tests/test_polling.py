@@ -24,7 +24,7 @@ def download_mock(monkeypatch):
     return mock
 
 
-def test_new_installation_contacts_nobody(download_mock):
+def test_new_installation_sends_no_request(download_mock):
     poll_due_feeds()
 
     download_mock.assert_not_called()

@@ -17,7 +17,7 @@ from places.importing.records import PlaceRecord, parse_place_record
 from places.models import MAX_TEXT_LENGTH, HalalCertification, Place, PlaceCategory
 
 BATCH_SIZE = 2000
-OSM_CREDIT = "OpenStreetMap contributors (ODbL)"
+OSM_ATTRIBUTION = "OpenStreetMap contributors (ODbL)"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -106,8 +106,8 @@ def save_records(records: list[PlaceRecord], category: str, source: str) -> Coun
             **record.position._asdict(),
             **record.optional_values,
         }
-        if credit := source or (OSM_CREDIT if record.osm_key else ""):
-            values["source"] = credit
+        if attribution := source or (OSM_ATTRIBUTION if record.osm_key else ""):
+            values["source"] = attribution
         if not apply_values(place, values):
             counts["unchanged"] += 1
             continue

@@ -88,7 +88,7 @@ def test_reads_the_kind_of_halal_certification(text, expected_certification):
 
 
 @pytest.mark.parametrize("english_property", ["name:en", "brand"])
-def test_latin_name_leads_and_the_chinese_name_is_kept(english_property):
+def test_latin_name_is_primary_and_the_chinese_name_is_kept(english_property):
     import_feature({"name": "轉角超商", english_property: "Corner Mart"})
 
     assert get_stored_values("name", "chinese_name") == ("Corner Mart", "轉角超商")
@@ -102,7 +102,7 @@ def test_polygon_is_placed_at_its_center():
     assert get_stored_values("lat", "lng") == (25.002, 121.501)
 
 
-def test_reads_an_overpass_way_with_its_address_and_credit():
+def test_reads_an_overpass_way_with_its_address_and_attribution():
     tags = {"name": "A", "addr:city": "臺北市", "addr:street": "中山路", "addr:housenumber": "5"}
 
     import_json(

@@ -91,7 +91,7 @@ def test_empty_cell_does_not_erase_a_stored_value():
     assert Place.objects.get().address == "Old Rd."
 
 
-def test_place_entered_by_hand_is_not_duplicated():
+def test_place_added_in_the_admin_is_not_duplicated():
     place = PlaceFactory(name="Shop", lat=25, lng=121.5)
 
     import_text(CSV_TEXT)

@@ -50,7 +50,7 @@
               <td>
                 <span class="deal-cell">
                   <b class="deal-outcome-{{ row.outcome|lower }}">{{ row.outcome }}</b>
-                  <small>{{ row.note }}</small>
+                  <small>{{ row.skip_reason }}</small>
                 </span>
               </td>
             </tr>
