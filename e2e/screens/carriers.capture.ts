@@ -1,5 +1,6 @@
 import { MAX_CARRIER_COUNT } from '../../src/domain/carrier';
 import { LANGUAGE_NAMES } from '../../src/i18n/languageNames';
+import { AppDriver } from '../support/AppDriver';
 import { test } from '../support/fixtures';
 
 test('first run, More and Language', async ({ app, page, t, language, captureScreen }) => {
@@ -15,8 +16,23 @@ test('first run, More and Language', async ({ app, page, t, language, captureScr
   await captureScreen('more-language');
 });
 
+test('a database that does not open', async ({ app, page, captureScreen }) => {
+  // The browser gives the SQLite file to one tab at a time.
+  await new AppDriver(await page.context().newPage()).completeFirstRun();
+  await page.bringToFront();
+  await page.addInitScript((language) => {
+    Object.defineProperty(navigator, 'languages', { value: [language] });
+  }, app.language);
+
+  await page.goto('/');
+  await app.getText(app.t('failure.startupTitle')).waitFor();
+  await captureScreen('startup-failure');
+});
+
 test('carriers', async ({ app, t, captureScreen }) => {
   await app.completeFirstRun();
+  await captureScreen('invoice-home-empty');
+
   await app.getButton(t('carriers.noCarrierYet')).click();
   await captureScreen('carrier-guide');
 

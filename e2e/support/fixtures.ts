@@ -23,6 +23,16 @@ interface Fixtures {
   captureScreen(name: string): Promise<void>;
 }
 
+/** Runs in the page. Playwright can scroll a view with hidden overflow; a phone's user cannot. */
+function preventHiddenOverflowScroll() {
+  function resetScroll({ target }: Event) {
+    if (target instanceof Element && getComputedStyle(target).overflow === 'hidden') {
+      target.scrollTo(0, 0);
+    }
+  }
+  document.addEventListener('scroll', resetScroll, true);
+}
+
 export const test = baseTest.extend<TestOptions & Fixtures>({
   language: ['en', { option: true }],
 
@@ -30,6 +40,7 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
     await page.clock.setSystemTime(START_INSTANT);
+    await page.addInitScript(preventHiddenOverflowScroll);
     await provide(page);
     expect(pageErrors).toEqual([]);
   },
