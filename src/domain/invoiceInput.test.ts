@@ -15,6 +15,7 @@ describe('invoiceFormSchema', () => {
     ['1,200', 1200],
     ['1.000', 1000],
     ['NT$ 85.00', 85],
+    ['120 NTD', 120],
     ['８５元', 85],
     ['๑๒๐', 120],
   ])('reads the total %j as %j', (text, expected) => {

@@ -21,7 +21,7 @@ const typedTotalSchema = z
   .string()
   .overwrite((text) =>
     normalizeTypedCode(text)
-      .replace(/NT\$|\$|TWD|元/g, '')
+      .replace(/NT[$D]?|\$|TWD|元/g, '')
       .replace(/[.,]00?$/, ''),
   )
   .regex(/^(\d{0,10}|\d{1,3}([.,]\d{3}){1,2})$/)
