@@ -53,6 +53,9 @@ export const fontSizes = {
 
 export type TextVariant = keyof typeof fontSizes;
 
+/** The font scale limit of text that does not scroll, which would otherwise displace the content. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
+
 export const spacing = { tiny: 4, small: 8, gap: 12, card: 16, gutter: 20, section: 32 } as const;
 
 export const radii = { card: 15, image: 12, sheet: 24, full: 999 } as const;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
-import { colors, radii, spacing, tones } from '@/theme';
+import { colors, MAX_PINNED_FONT_SCALE, radii, spacing, tones } from '@/theme';
 
 import type { TabParamList } from './types';
 
@@ -17,9 +17,6 @@ const TABS = {
   Map: { labelKey: 'tabs.map', icon: 'map' },
   More: { labelKey: 'tabs.more', icon: 'ellipsis-horizontal-circle' },
 } as const satisfies Record<keyof TabParamList, { labelKey: ParseKeys; icon: string }>;
-
-/** Five labels share the screen's width, so they scale less than body text. */
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               color={isSelected ? 'accentText' : 'textMuted'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             >
               {t(labelKey)}
             </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 const KEY_TO_WINDOW_HEIGHT_RATIO = 0.075;
@@ -52,7 +52,13 @@ export function Keypad({ onDigit, onDelete, onClear }: KeypadProps): ReactElemen
       ))}
       <View style={styles.row}>
         <Key label={t('quickCheck.clear')} onPress={onClear}>
-          <Text variant="caption" font="bold" color="textMuted" align="center">
+          <Text
+            variant="caption"
+            font="bold"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {t('quickCheck.clear')}
           </Text>
         </Key>

@@ -64,9 +64,5 @@ export function PeriodSwitch({ periodId, onChange }: PeriodSwitchProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  container: {
-    gap: spacing.small,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.small,
-  },
+  container: { gap: spacing.small },
 });

@@ -6,6 +6,7 @@ import { ReceiptSummary } from '@/components/scan/ReceiptSummary';
 import { Button, Card, Icon, ListRow, Text } from '@/components/ui';
 import { getInvoiceResult } from '@/domain/invoiceResult';
 import type { SavedScan } from '@/domain/scanResult';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useWinningPeriod } from '@/hooks/useWinningPeriod';
 import { sizes, spacing } from '@/theme';
 
@@ -18,15 +19,21 @@ export function ScanCard({ scan, onUndo }: ScanCardProps): ReactElement {
   const { t } = useTranslation();
   const { invoice, cloudOutcome, change } = scan;
   const period = useWinningPeriod(invoice.periodId);
+  const isLargeText = useIsLargeText();
   const isInserted = change.kind === 'inserted';
   const statusColor = isInserted ? 'success' : 'info';
 
   return (
     <Card style={styles.card}>
       <ReceiptSummary invoice={invoice} result={getInvoiceResult(invoice, period, cloudOutcome)} />
-      <View style={styles.statusRow}>
+      <View style={[styles.statusRow, isLargeText && styles.wrappingRow]}>
         <Icon name={isInserted ? 'checkmark-circle' : 'copy'} size="small" color={statusColor} />
-        <Text variant="caption" font="bold" color={statusColor} style={styles.status}>
+        <Text
+          variant="caption"
+          font="bold"
+          color={statusColor}
+          style={[styles.status, isLargeText && styles.wideStatus]}
+        >
           {t(`scan.change.${change.kind}`)}
         </Text>
         {change.kind !== 'unchanged' && (
@@ -72,6 +79,8 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     minHeight: sizes.touchTarget,
   },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   status: { flex: 1 },
+  wideStatus: { minWidth: '80%' },
   undo: { marginRight: -spacing.card },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
 import { useAdapters } from '@/context/ServicesContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { colors, radii, spacing } from '@/theme';
+import { colors, MAX_PINNED_FONT_SCALE, radii, spacing } from '@/theme';
 
 export interface ViewfinderProps {
   hint: string;
@@ -30,7 +30,12 @@ export function Viewfinder({ hint, isWrongCode, onScan, onError }: ViewfinderPro
       {isFocused && <Preview isTorchOn={isTorchOn} onScan={onScan} onError={onError} />}
       <View style={styles.controls}>
         <View style={[styles.hint, isWrongCode && styles.highlighted]}>
-          <Text variant="caption" font="bold" color={isWrongCode ? 'onAccent' : 'text'}>
+          <Text
+            variant="caption"
+            font="bold"
+            color={isWrongCode ? 'onAccent' : 'text'}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {hint}
           </Text>
         </View>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing, type Tone, tones } from '@/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing, type Tone, tones } from '@/theme';
 
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -23,6 +24,10 @@ export function Banner({
   action,
   style,
 }: BannerProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  // A banner with an action shares its row with it, and is usually pinned above a list.
+  const maxFontScale = action && MAX_PINNED_FONT_SCALE;
+
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].background }, style]}>
       <Icon
@@ -34,13 +39,23 @@ export function Banner({
         role={tone === 'error' ? 'alert' : undefined}
         aria-live="polite"
         variant="caption"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.message}
       >
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="caption" font="bold" color="accentText" align="right">
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, isLargeText && styles.wideAction]}
+        >
+          <Text
+            variant="caption"
+            font="bold"
+            color="accentText"
+            align="right"
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -60,4 +75,5 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: spacing.gap },
   action: { maxWidth: '35%', justifyContent: 'center' },
+  wideAction: { maxWidth: '45%' },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { type ColorName, sizes, spacing } from '@/theme';
+import { type ColorName, MAX_PINNED_FONT_SCALE, sizes, spacing } from '@/theme';
 
 import { type HeaderSearch, HeaderSearchField } from './HeaderSearchField';
 import { IconButton } from './IconButton';
@@ -56,11 +56,17 @@ export function Header({
         <IconButton icon="close" label={t('common.close')} color={color} onPress={onClose} />
       )}
       <View style={[styles.titles, !hasLeadingButton && styles.titlesAtEdge]}>
-        <Text role="heading" variant={isCompact ? 'subtitle' : 'title'} font="bold" color={color}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'subtitle' : 'title'}
+          font="bold"
+          color={color}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

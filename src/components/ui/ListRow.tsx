@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -33,9 +34,10 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text font="bold">{title}</Text>
         {subtitle ? (

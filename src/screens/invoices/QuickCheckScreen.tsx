@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { FullNumberForm } from '@/components/quickCheck/FullNumberForm';
@@ -11,9 +12,14 @@ import { ScanCard } from '@/components/scan/ScanCard';
 import { WinOverlay } from '@/components/scan/WinOverlay';
 import { Header, Screen, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
+import { formatReceiptPeriod } from '@/domain/period';
 import { useClaimableWins } from '@/hooks/useClaimableWins';
 import { useQuickCheck } from '@/hooks/useQuickCheck';
 import type { RootScreenProps } from '@/navigation/types';
+import { MAX_PINNED_FONT_SCALE } from '@/theme';
+
+/** Below this window height, divided by the font scale, the period switch displaces the answer. */
+const MIN_SCALED_WINDOW_HEIGHT = 660;
 
 export function QuickCheckScreen({ navigation }: RootScreenProps<'QuickCheck'>): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +27,8 @@ export function QuickCheckScreen({ navigation }: RootScreenProps<'QuickCheck'>):
   const [periodId, setPeriodId] = useState<string | null>(null);
   const { step, setStep, editSuffix, saveNumber, undoSave, ...state } = useQuickCheck();
   const wins = useClaimableWins(step.name === 'saved' ? [step.scan] : []);
+  const { height, fontScale } = useWindowDimensions();
+  const isSwitchHidden = state.digits !== '' && height / fontScale < MIN_SCALED_WINDOW_HEIGHT;
 
   // Selected once, so that a draw that arrives while the user types does not change the period.
   if (periodId === null && periods[0]) {
@@ -31,7 +39,11 @@ export function QuickCheckScreen({ navigation }: RootScreenProps<'QuickCheck'>):
   const header = (
     <Header
       title={t('quickCheck.title')}
-      subtitle={t('quickCheck.subtitle')}
+      subtitle={
+        period && isSwitchHidden
+          ? t('invoiceList.onReceipt', { period: formatReceiptPeriod(period.periodId) })
+          : t('quickCheck.subtitle')
+      }
       onBack={navigation.goBack}
     />
   );
@@ -50,7 +62,12 @@ export function QuickCheckScreen({ navigation }: RootScreenProps<'QuickCheck'>):
 
   const keypad = (
     <>
-      <Text variant="caption" color="textMuted" align="center">
+      <Text
+        variant="caption"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      >
         {t('quickCheck.checkedCount', { count: state.checkedCount })}
         {' · '}
         {t('quickCheck.matchCount', { count: state.matchCount })}
@@ -65,15 +82,8 @@ export function QuickCheckScreen({ navigation }: RootScreenProps<'QuickCheck'>):
 
   return (
     <WinOverlay wins={wins}>
-      <Screen
-        header={
-          <>
-            {header}
-            <PeriodSwitch periodId={period.periodId} onChange={selectPeriod} />
-          </>
-        }
-        footer={step.name !== 'fullNumber' && keypad}
-      >
+      <Screen header={header} footer={step.name !== 'fullNumber' && keypad}>
+        {!isSwitchHidden && <PeriodSwitch periodId={period.periodId} onChange={selectPeriod} />}
         {step.name === 'suffix' && (
           <SuffixCard
             digits={state.digits}
