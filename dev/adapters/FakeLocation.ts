@@ -12,7 +12,7 @@ export interface FakeLocationState {
   isApproximate: boolean;
 }
 
-/** Stands west of Da'an Forest Park in Taipei until `setState` says otherwise. */
+/** Reports a position west of Da'an Forest Park in Taipei until `setState` changes it. */
 export class FakeLocation implements Location {
   readonly listeners = new Set<(fix: LocationFix) => void>();
   private state: FakeLocationState = {

@@ -15,7 +15,7 @@ function applyActions(...actions: MapAction[]) {
   );
 }
 
-test('a short walk starts no new search', () => {
+test('a move below MIN_MOVE_METERS starts no new search', () => {
   expect(applyActions({ type: 'setOrigin', origin: NEAR_POSITION }).areaId).toBe(
     applyActions().areaId,
   );

@@ -2,7 +2,7 @@ import { buildPlace } from '@test/factories/place';
 
 import { buildMapsAppUrl, getPlaceNames, placeSchema } from './place';
 
-test('unknown enum values become "other" and promise no certification', () => {
+test('unknown enum values become "other" and no certification', () => {
   const response = { ...buildPlace(), category: 'temple', halalCertification: 'halalKitchen' };
 
   expect(placeSchema.parse(response)).toMatchObject({

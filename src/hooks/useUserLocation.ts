@@ -12,7 +12,7 @@ interface UserLocationState {
   requestLocation(): Promise<void>;
 }
 
-/** Follows the user while the screen is visible. A return from Settings reads the permission anew. */
+/** Tracks the position while the screen is visible, and rereads the permission on foreground. */
 export function useUserLocation(): UserLocationState {
   const { location } = useAdapters();
   const isFocused = useIsFocused();

@@ -99,7 +99,7 @@ test('a style that fails to load makes the map unavailable', async () => {
 test.each([
   ['a gesture', true, [[{ lat: 24, lng: 121 }]]],
   ['an animation', false, []],
-])('tells a pan from other camera moves: %s', async (_name, isGestureActive, expectedCalls) => {
+])('reports only gestures as pans: %s', async (_name, isGestureActive, expectedCalls) => {
   const { onPan } = await renderMap();
 
   emitMapEvent('cameraChanged', { gestures: { isGestureActive } });

@@ -14,7 +14,7 @@ interface MapSheetProps {
   /** The sheet moves to `restingSnap` when that changes and when a place is selected. */
   restingSnap: 'half' | 'expanded';
   selectedPlaceId: string | undefined;
-  /** Rides on the sheet's top right corner. */
+  /** Anchored above the sheet's top right corner. */
   floatingButton: ReactNode;
   children: ReactNode;
   onCollapsedChange(isCollapsed: boolean): void;

@@ -115,7 +115,7 @@ describe('with pages that are not loaded', () => {
     expect(listDealTitles()).toEqual(['Pizza']);
   });
 
-  it('does not call an uncached category empty offline', async () => {
+  it('shows no empty state for an uncached category offline', async () => {
     const { server } = await renderDeals(deals);
     server.isReachable = false;
 

@@ -64,7 +64,7 @@ test('a refused refresh signs the user out and keeps the records', async () => {
 test.each([
   ['an outage', buildErrorResponse(503, 'service_unavailable')],
   ["a proxy's 401", { status: 401, body: '<html></html>' }],
-])('%s during a refresh signs nobody out', async (_name, response) => {
+])('%s during a refresh keeps the session', async (_name, response) => {
   const phone = await createBackedUpPhone();
   phone.api.expireAccessTokens();
   phone.server.setHandler(REFRESH_ROUTE, () => response);

@@ -32,7 +32,7 @@ describe('sign-in', () => {
     ['a captive portal', 'network', () => ({ body: '<html></html>' })],
     ['a rate limit', 'rateLimited', () => buildErrorResponse(429, 'throttled')],
     ['an outage', 'server', () => buildErrorResponse(503, 'service_unavailable')],
-  ])('that meets %s leaves a guest with the reason %s', async (_name, reason, handler) => {
+  ])('after %s leaves a guest with the reason %s', async (_name, reason, handler) => {
     const phone = await createPhone();
     phone.server.setHandler('POST /auth/session', handler);
 
@@ -96,7 +96,7 @@ describe('the keychain', () => {
     expect(newPhone.getState()).toMatchObject({ account: null, signOutReason: 'sessionExpired' });
   });
 
-  test('signs nobody out while it is locked', async () => {
+  test('keeps the session while it is locked', async () => {
     const { api, adapters } = await createBackedUpPhone();
     adapters.sessionStorage.isLocked = true;
     const { services } = await createPhone(api, adapters);

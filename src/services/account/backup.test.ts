@@ -80,7 +80,7 @@ test('overwriting replaces the presented cloud copy', async () => {
   expect(listCarrierCodes(phone.api.findBackup()?.document)).toEqual(['/CLOUD01']);
 });
 
-test('overwriting spares a revision that arrived after the presented one', async () => {
+test('overwriting keeps a revision that arrived after the presented one', async () => {
   const { phone, otherPhone } = await createOutdatedPhone();
   await phone.services.backUpNow();
   await otherPhone.services.backUpNow();
@@ -105,7 +105,7 @@ test('an upload whose response was lost causes no conflict', async () => {
   expect(listCarrierCodes(phone.api.findBackup()?.document)).toEqual(['/CLOUD01', '/LOCAL01']);
 });
 
-test("a transferred database does not take the previous phone's upload for its own", async () => {
+test("a transferred database does not treat the previous phone's upload as its own", async () => {
   const { adapters, api, server, services } = await createBackedUpPhone();
   server.setHandler('PUT /backup', (request) => ({
     ...api.handlers['PUT /backup'](request),
@@ -148,7 +148,7 @@ test('an expired access token does not make the app send the document twice', as
   expect(server.listRequests('PUT /backup')).toHaveLength(previousUploadCount + 1);
 });
 
-test('signing in again to an unchanged backup asks nothing', async () => {
+test('signing in again to an unchanged backup needs no confirmation', async () => {
   const phone = await createBackedUpPhone();
   await phone.services.signOut();
 
