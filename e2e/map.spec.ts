@@ -118,6 +118,16 @@ test('a saved place opens from Favorites after a restart without the server', as
   await expect(app.getText('臺北市大安區新生南路2段62號')).toBeInViewport();
 });
 
+test('a saved place opens from Favorites on a map that is already open', async ({ app, page }) => {
+  await openMap(app);
+  await page.getByRole('checkbox', { name: `Save ${GRAND_MOSQUE.name}` }).click();
+
+  await app.openMoreScreen('favorites');
+  await app.getText(GRAND_MOSQUE.name).click();
+
+  await expect(app.getButton('Show a driver')).toBeInViewport();
+});
+
 test('closing the card of the farthest place returns to its row', async ({ app, page }) => {
   await openMap(app);
   await expect(getPlaceRow(page, GRAND_MOSQUE.name)).toBeInViewport();
