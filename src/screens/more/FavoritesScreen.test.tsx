@@ -67,6 +67,20 @@ it("shows snapshotTitle and No longer available after the server's 404", async (
   expect(screen.getByText('Milk tea when saved')).toBeOnTheScreen();
 });
 
+it('does not open a removed favorite from the copy in a loaded list', async () => {
+  const app = await createContentTestApp({ deals: [deal] });
+  await app.services.saveFavorite(dealEntry);
+  await renderTab(app, 'Deals');
+  await screen.findByText('Milk tea');
+  app.dealEndpoint.deleteItem(deal);
+  await pressControl('tab', 'More');
+  await pressRow('Favorites');
+
+  await pressRow('No longer available');
+
+  expect(await screen.findByText('This was removed from Onglai.')).toBeOnTheScreen();
+});
+
 it('does not mark a favorite as removed after a network failure', async () => {
   await renderOffline([dealEntry]);
 

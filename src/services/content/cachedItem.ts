@@ -11,7 +11,10 @@ interface CachedItem<Item extends ContentItem> {
   fetchedAtMs: number;
 }
 
-/** Returns the newest copy of the item among the loaded lists and the favorites' snapshots. */
+/**
+ * Returns the newest copy of the item among the loaded lists and the favorites' snapshots, unless
+ * the server has reported the item as removed.
+ */
 export function findCachedItem<Item extends ContentItem>(
   { favoritesStore, queryClient }: ContentServices,
   source: ContentSource<Item>,
@@ -27,7 +30,10 @@ export function findCachedItem<Item extends ContentItem>(
 
   const favoriteKey = getFavoriteKey({ kind: source.favoriteKind, refId: id });
   const snapshot = favoritesStore.getState().entries.get(favoriteKey)?.snapshot;
-  if (snapshot && snapshot.kind !== 'removed') {
+  if (snapshot?.kind === 'removed') {
+    return undefined;
+  }
+  if (snapshot) {
     copies.push({
       body: { data: source.itemSchema.parse(snapshot.content), etag: snapshot.etag },
       fetchedAtMs: Date.parse(snapshot.fetchedAt),
