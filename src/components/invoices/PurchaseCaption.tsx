@@ -15,7 +15,7 @@ export function PurchaseCaption({ invoice }: PurchaseCaptionProps): ReactElement
   const caption = parts.filter(Boolean).join(' · ');
 
   return caption ? (
-    <Text variant="caption" color="textMuted" numberOfLines={2}>
+    <Text variant="caption" color="textMuted">
       {caption}
     </Text>
   ) : null;
