@@ -13,7 +13,6 @@ const SAMPLE_LABELS_BY_SCREEN = {
   'scan-pending': 'Next draw',
   'scan-ineligible': 'Tax ID',
   'scan-expired': 'Old win',
-  'scan-already-saved': 'Code 39',
 };
 
 test('scanner', async ({ app, page, t, captureScreen }) => {
@@ -26,6 +25,11 @@ test('scanner', async ({ app, page, t, captureScreen }) => {
     await scanSample(app, sampleLabel);
     await captureScreen(name);
   }
+  // After this pause the first receipt is no longer in view.
+  await page.clock.fastForward(3_000);
+  await scanSample(app, 'Code 39');
+  await expect(app.getText(t('scan.change.unchanged'))).toBeVisible();
+  await captureScreen('scan-already-saved');
   await scanSample(app, 'Wins 10 million');
   await captureScreen('scan-win-special');
   await app.getButton(t('scan.nextReceipt')).click();
