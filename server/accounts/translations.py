@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 SIGN_IN_FAILURE_MESSAGES = {
     "en": "Sign-in did not finish. Go back to Onglai and try again.",
-    "id": "Proses masuk belum selesai. Kembali ke Onglai dan coba lagi.",
+    "id": "Proses masuk tidak selesai. Kembali ke Onglai dan coba lagi.",
     "vi": "Đăng nhập chưa hoàn tất. Hãy quay lại Onglai và thử lại.",
     "fil": "Hindi natapos ang pag-sign in. Bumalik sa Onglai at subukan ulit.",
     "th": "เข้าสู่ระบบไม่สำเร็จ โปรดกลับไปที่ Onglai แล้วลองอีกครั้ง",
