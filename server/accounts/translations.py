@@ -11,7 +11,7 @@ SIGN_IN_FAILURE_MESSAGES = {
     "zh-Hant": "登入未完成。請回到 Onglai 再試一次。",
     "zh-Hans": "登录未完成。请返回 Onglai 重试。",
     "ms": "Log masuk tidak selesai. Kembali ke Onglai dan cuba lagi.",
-    "ja": "ログインが完了しませんでした。Onglai に戻って、もう一度お試しください。",
+    "ja": "ログインが完了しませんでした。Onglaiに戻って、もう一度お試しください。",
     "ko": "로그인이 완료되지 않았습니다. Onglai로 돌아가 다시 시도하세요.",
     "hi": "साइन इन पूरा नहीं हुआ। Onglai पर वापस जाएँ और फिर से कोशिश करें।",
     "km": "ការចូលគណនីមិនបានសម្រេចទេ។ សូមត្រឡប់ទៅ Onglai ហើយព្យាយាមម្ដងទៀត។",
@@ -62,8 +62,8 @@ DELETION_MAILS = {
         "Anda masih boleh menggunakan aplikasi tanpa akaun.",
     ),
     "ja": Mail(
-        "Onglai のアカウントを削除しました",
-        "ご依頼のとおり、Onglai のアカウントとクラウドのバックアップを削除しました。"
+        "Onglaiのアカウントを削除しました",
+        "ご依頼のとおり、Onglaiのアカウントとクラウドのバックアップを削除しました。"
         "アプリはアカウントなしで引き続きご利用いただけます。",
     ),
     "ko": Mail(
