@@ -33,3 +33,7 @@ function parseLanguageTag(languageTag: string): Language | undefined {
 export function matchLanguage(languageTags: string[]): Language {
   return languageTags.map(parseLanguageTag).find(Boolean) ?? 'en';
 }
+
+export function isChinese(language: Language): boolean {
+  return language.startsWith('zh');
+}

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { Language } from './language';
+import { isChinese, type Language } from './language';
 
 export const PLACE_CATEGORIES = ['restaurant', 'store', 'mosque', 'halalFood', 'other'] as const;
 
@@ -27,7 +27,7 @@ export function getPlaceNames(
   { name, chineseName }: Place,
   language: Language,
 ): { primaryName: string; secondaryName: string } {
-  return chineseName && language.startsWith('zh')
+  return chineseName && isChinese(language)
     ? { primaryName: chineseName, secondaryName: name }
     : { primaryName: name, secondaryName: chineseName };
 }

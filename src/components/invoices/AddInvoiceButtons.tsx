@@ -6,6 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui';
 import { spacing } from '@/theme';
 
+/** In a narrower row the buttons stack, so that no label breaks inside a word. */
+const MIN_BUTTON_WIDTH = 132;
+
 interface AddInvoiceButtonsProps {
   periodId: string;
 }
@@ -34,6 +37,6 @@ export function AddInvoiceButtons({ periodId }: AddInvoiceButtonsProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.small },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  button: { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH },
 });

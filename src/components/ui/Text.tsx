@@ -54,6 +54,7 @@ export function Text({
     <AppearanceContext value={appearance}>
       <NativeText
         accessibilityLanguage={language ?? interfaceLanguage}
+        lineBreakStrategyIOS="hangul-word"
         maxFontSizeMultiplier={MAX_FONT_SCALES[appearance.variant]}
         style={[
           getFontStyle(language ?? interfaceLanguage, appearance.font, fontSize),
