@@ -1,9 +1,9 @@
 import pytest
 from django.db import transaction
-from news.tests.factories import NewsItemFactory
 
 from core.changes import notify_content_changed
 from core.topics import Topic
+from news.tests.factories import NewsItemFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

@@ -1,9 +1,9 @@
 import pytest
 from django.urls import reverse
-from news.tests.factories import NewsItemFactory
 
 from core.languages import Language
 from core.translation_coverage import get_missing_languages
+from news.tests.factories import NewsItemFactory
 
 ALL_LANGUAGES = dict.fromkeys(Language.values, "Text")
 WITHOUT_THAI = {code: text for code, text in ALL_LANGUAGES.items() if code != "th"}

@@ -6,12 +6,12 @@ import pytest
 from django.apps import apps
 from django.core.management import call_command
 from django.urls import reverse
-from news.tests.factories import NewsItemFactory
 
 from accounts.models import User
 from config.environment import BASE_DIR
 from dev.processes import LOOPBACK_HOST, find_free_port
 from dev.seed.operator import OPERATOR_PASSWORD, OPERATOR_USERNAME
+from news.tests.factories import NewsItemFactory
 
 
 def count_rows_by_model():
