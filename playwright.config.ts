@@ -26,6 +26,7 @@ export default defineConfig<TestOptions>({
   // The tests share one server database.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -9,7 +9,11 @@ import {
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
-test.beforeEach(({ app }) => app.completeFirstRun());
+test.beforeEach(async ({ app, page }) => {
+  // A live update arrives after a random delay, and would replace the state being captured.
+  await page.routeWebSocket(/\/live$/, () => undefined);
+  await app.completeFirstRun();
+});
 
 test('deals and news', async ({ app, captureScreen, page, t }) => {
   await app.openTab('deals');
