@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { combineSubscriptions } from '@/domain/subscriptions';
 
 /**
  * While `hasFailed`, calls `onRetry` on reconnection and on foreground. A sign-in to a captive
@@ -12,11 +13,10 @@ export function useAutomaticRetry(hasFailed: boolean, onRetry: () => void): void
 
   useEffect(() => {
     if (hasFailed) {
-      const unsubscribeFunctions = [
+      return combineSubscriptions([
         subscribeToReconnect(() => handleRetry()),
         subscribeToForeground(() => handleRetry()),
-      ];
-      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      ]);
     }
   }, [hasFailed, subscribeToForeground, subscribeToReconnect]);
 }

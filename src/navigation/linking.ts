@@ -5,6 +5,7 @@ import type { LinkPathSource } from '@/adapters/LinkPathSource';
 import { LINK_PREFIX } from '@/constants';
 import { periodIdSchema } from '@/domain/period';
 import { PLACE_CATEGORIES } from '@/domain/place';
+import { combineSubscriptions } from '@/domain/subscriptions';
 
 import type { RootStackParamList } from './types';
 
@@ -45,12 +46,14 @@ export function createLinking(pathSources: LinkPathSource[]): LinkingOptions<Roo
     },
     subscribe(listener) {
       const urlSubscription = addEventListener('url', ({ url }) => listener(url));
-      const unsubscribeFunctions = pathSources.map((source) =>
-        source.subscribeToPaths((path) => listener(LINK_PREFIX + path)),
+      const unsubscribe = combineSubscriptions(
+        pathSources.map((source) =>
+          source.subscribeToPaths((path) => listener(LINK_PREFIX + path)),
+        ),
       );
       return () => {
         urlSubscription.remove();
-        unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+        unsubscribe();
       };
     },
   };

@@ -4,6 +4,7 @@ import { readRecordCounts } from '@/db/recordSetRepository';
 import { getBackupStatus } from '@/domain/accountState';
 import type { RecordCounts } from '@/domain/backupDocument';
 import type { Carrier } from '@/domain/carrier';
+import { combineSubscriptions } from '@/domain/subscriptions';
 import { type AccountAccess, createAccountStore } from '@/stores/accountStore';
 
 import { createAccessTokenSource } from './account/accessTokenSource';
@@ -97,11 +98,11 @@ export function startAccountSync(services: CoreServices & AccountServices): () =
     services.sendPendingRequests().catch(console.warn);
   }
 
-  const stopFunctions = [
+  const unsubscribe = combineSubscriptions([
     services.subscribeToForeground(startPendingRequests),
     services.subscribeToReconnect(startPendingRequests),
     services.scheduleBackups(),
-  ];
+  ]);
   startPendingRequests();
-  return () => stopFunctions.forEach((stop) => stop());
+  return unsubscribe;
 }

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { CONTENT_TOPICS, type ContentTopic } from '@/domain/content';
+import { combineSubscriptions } from '@/domain/subscriptions';
 import { createFavoritesStore, type FavoritesAccess } from '@/stores/favoritesStore';
 
 import { type ContentAlerts, createContentAlerts } from './content/contentAlerts';
@@ -49,7 +50,7 @@ export function startContentSync(services: Services): () => void {
     void fetchMissingSnapshots(services);
   }
 
-  const unsubscribeFunctions = [
+  const unsubscribe = combineSubscriptions([
     services.subscribeToForeground(resumeSync),
     services.subscribeToReconnect(resumeSync),
     subscribeWithJitter(adapters.liveUpdates, (topic) => {
@@ -65,11 +66,11 @@ export function startContentSync(services: Services): () => void {
         invalidateTopics(queryClient, CONTENT_TOPICS);
       }
     }),
-  ];
+  ]);
   services.reloadFavorites().catch(console.warn);
 
   return () => {
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
     queryClient.clear();
   };
 }

@@ -1,3 +1,5 @@
+import { combineSubscriptions } from '@/domain/subscriptions';
+
 import type { CoreServices } from './coreServices';
 
 /** Mirrors the device's connectivity into `networkStore` until the returned function is called. */
@@ -16,10 +18,9 @@ export function startNetworkSync(services: CoreServices): () => void {
   }
 
   checkConnectivity();
-  const unsubscribeFunctions = [
+  return combineSubscriptions([
     adapters.network.subscribeToConnectivity(publishConnectivity),
     // Android reports no network while it blocks background data, and emits no event afterwards.
     subscribeToForeground(checkConnectivity),
-  ];
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

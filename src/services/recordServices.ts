@@ -2,6 +2,7 @@ import { listCarriers } from '@/db/carrierRepository';
 import { upsertCloudPrizeOutcomes } from '@/db/cloudPrizeOutcomeRepository';
 import { listStoredPeriods } from '@/db/periodRepository';
 import type { CloudPrizeOutcome } from '@/domain/invoiceResult';
+import { combineSubscriptions } from '@/domain/subscriptions';
 import type { CoreServices } from '@/services/coreServices';
 import { createCarrierCommands, type CarrierCommands } from '@/services/records/carrierCommands';
 import { createInvoiceCommands, type InvoiceCommands } from '@/services/records/invoiceCommands';
@@ -50,10 +51,10 @@ export async function createRecordServices(
 /** Refreshes the periods now, on every return to the foreground and on every reconnection. */
 export function startRecordSync(services: CoreServices & RecordServices): () => void {
   const { refreshPeriods, subscribeToForeground, subscribeToReconnect } = services;
-  const unsubscribers = [
+  const unsubscribe = combineSubscriptions([
     subscribeToForeground(refreshPeriods),
     subscribeToReconnect(refreshPeriods),
-  ];
+  ]);
   void refreshPeriods();
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  return unsubscribe;
 }

@@ -1,3 +1,4 @@
+import { combineSubscriptions } from '@/domain/subscriptions';
 import type { CoreServices } from '@/services/coreServices';
 import type { RecordServices } from '@/services/recordServices';
 import {
@@ -44,7 +45,7 @@ export function startReminderSync(
       .catch(console.warn);
   }
 
-  const unsubscribers = [
+  const unsubscribe = combineSubscriptions([
     services.subscribeToForeground(startReconciliation),
     services.settingsStore.subscribe(startReconciliation),
     services.notificationPermissionStore.subscribe((state, previous) => {
@@ -59,7 +60,7 @@ export function startReminderSync(
       clearTimeout(debounceTimer);
       debounceTimer = setTimeout(startReconciliation, RECORDS_DEBOUNCE_MS);
     }),
-  ];
+  ]);
   i18n.on('languageChanged', updateQuickActions);
 
   startReconciliation();
@@ -69,6 +70,6 @@ export function startReminderSync(
   return () => {
     clearTimeout(debounceTimer);
     i18n.off('languageChanged', updateQuickActions);
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
   };
 }

@@ -1,4 +1,5 @@
 import type { Adapters } from '@/adapters/Adapters';
+import { combineSubscriptions } from '@/domain/subscriptions';
 
 import { createAccountServices, type AccountServices, startAccountSync } from './accountServices';
 import {
@@ -48,13 +49,12 @@ export function loadServices(adapters: Adapters): Promise<Services> {
 
 /** Starts the subscriptions and requests of an open app. Returns the function that stops them. */
 export function startSync(services: Services): () => void {
-  const stopFunctions = [
+  return combineSubscriptions([
     startNetworkSync(services),
     startRecordSync(services),
     startCloudPrizeSync(services),
     startContentSync(services),
     startReminderSync(services),
     startAccountSync(services),
-  ];
-  return () => stopFunctions.forEach((stopSync) => stopSync());
+  ]);
 }

@@ -1,4 +1,5 @@
 import { getBackupStatus, getOwnCheckpoint } from '@/domain/accountState';
+import { combineSubscriptions } from '@/domain/subscriptions';
 
 import type { AccountContext } from './accountContext';
 import { backUpRecords, checkCloudCopy } from './backup';
@@ -59,14 +60,14 @@ export function scheduleBackups(context: AccountContext): () => void {
     timer = setTimeout(() => void backUpIfDue(context), delayMs + DEBOUNCE_MS);
   }
 
-  const unsubscribers = [
+  const unsubscribe = combineSubscriptions([
     accountStore.subscribe(resetTimer),
     revisionStore.subscribe(resetTimer),
     subscribeToForeground(resetTimer),
-  ];
+  ]);
   resetTimer();
   return () => {
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
     clearTimeout(timer);
   };
 }
