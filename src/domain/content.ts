@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { Deal } from './deal';
+import { foldText } from './foldText';
 import type { NewsItem } from './newsItem';
 
 export const CONTENT_TOPICS = ['deals', 'news'] as const;
@@ -27,18 +28,14 @@ export function createPageSchema<Item extends ContentItem>(
   return z.object({ results: z.array(itemSchema), next: z.string().nullable() });
 }
 
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/đ/g, 'd');
+function foldContentText(text: string): string {
+  return foldText(text).replace(/đ/g, 'd');
 }
 
 /** The server's rule, for cached items: every word occurs, ignoring case, width and accents. */
 export function matchesSearch(fields: string[], search: string): boolean {
-  const foldedFields = foldText(fields.join('\n'));
-  return foldText(search)
+  const foldedFields = foldContentText(fields.join('\n'));
+  return foldContentText(search)
     .split(/\s+/)
     .every((word) => foldedFields.includes(word));
 }

@@ -1,13 +1,6 @@
+import { foldText } from '@/domain/foldText';
 import { normalizeInvoiceNumber } from '@/domain/invoice';
 import type { InvoiceWithResult } from '@/domain/invoiceResult';
-
-/** Removes the differences of case, width and Latin diacritics. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 /** Returns the entries whose number or store contains `searchText`. */
 export function searchInvoices(

@@ -1,0 +1,7 @@
+/** Removes the differences of case, width and Latin diacritics. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
